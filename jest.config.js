@@ -1,0 +1,48 @@
+// Packages that ship ES modules or JSX, which Jest has to transform.
+const UNTRANSPILED_PACKAGES = [
+  "@?expo",
+  "@?react-native",
+  "@react-navigation",
+  "@reduxjs",
+  "@gorhom",
+  "immer",
+  "react-redux",
+  "standard-navigation",
+];
+
+const LOGIC_TESTS = ["**/src/{domain,helpers,redux}/**/*.test.js", "**/test/store/*.test.js"];
+
+const commonOptions = {
+  roots: ["<rootDir>/src", "<rootDir>/test", "<rootDir>/modules"],
+  testEnvironment: "<rootDir>/test/setup/TimeZoneEnvironment.js",
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`,
+    "/node_modules/react-native-reanimated/plugin/",
+    "/node_modules/@react-native/babel-preset/",
+  ],
+  setupFilesAfterEnv: ["<rootDir>/test/setup/runtime.js"],
+};
+
+const createPhoneProject = (platform, testMatch) => ({
+  ...commonOptions,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch,
+  setupFilesAfterEnv: [
+    ...commonOptions.setupFilesAfterEnv,
+    "<rootDir>/test/setup/nativeModules.js",
+  ],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    { ...commonOptions, displayName: "logic", testMatch: LOGIC_TESTS },
+    createPhoneProject("ios", [
+      "**/*.test.js",
+      "!**/*.android.test.js",
+      ...LOGIC_TESTS.map((pattern) => `!${pattern}`),
+    ]),
+    createPhoneProject("android", ["**/*.android.test.js", "**/test/acceptance/*.test.js"]),
+  ],
+};
