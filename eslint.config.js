@@ -10,10 +10,10 @@ const globals = require("globals");
 const ALLOWED_IMPORTS = {
   navigators: ["screens", "features", "redux", "components", "theme"],
   screens: ["features", "redux", "components", "helpers", "domain", "theme"],
-  features: ["redux", "components", "helpers", "domain", "theme"],
+  features: ["redux", "components", "helpers", "domain", "theme", "locales"],
   redux: ["helpers", "domain"],
   components: ["helpers", "domain", "theme"],
-  services: ["theme"],
+  services: ["domain", "theme"],
   helpers: ["domain"],
   domain: [],
 };
@@ -28,6 +28,7 @@ const featureNames = fs.readdirSync(path.join(__dirname, "src/features"));
 const featureZones = featureNames.map((featureName) => ({
   target: [
     "./src/App.js",
+    "./src/AppContent.js",
     "./src/navigators",
     "./src/screens",
     ...featureNames.filter((name) => name !== featureName).map((name) => `./src/features/${name}`),
