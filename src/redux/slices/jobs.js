@@ -1,0 +1,15 @@
+import { original } from "@reduxjs/toolkit";
+
+import { createDataSlice } from "./createDataSlice";
+import { removeById, upsertById } from "../../domain/collections";
+
+export const jobsSlice = createDataSlice({
+  name: "jobs",
+  initialState: [],
+  reducers: {
+    jobSaved: (jobs, { payload: job }) => upsertById(original(jobs), job),
+    jobDeleted: (jobs, { payload: jobId }) => removeById(original(jobs), jobId),
+  },
+});
+
+export const { jobSaved, jobDeleted } = jobsSlice.actions;

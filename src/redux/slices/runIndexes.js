@@ -1,0 +1,16 @@
+import { freeze, original } from "@reduxjs/toolkit";
+
+import { createDataSlice } from "./createDataSlice";
+import { updateJobUsage, updateLongRuns } from "../persistence/runIndex";
+
+const createIndexSlice = (name, updateIndex) =>
+  createDataSlice({
+    name,
+    initialState: [],
+    reduceRecordChanges: (index, { payload }) =>
+      freeze(updateIndex(original(index), payload.runChanges)),
+  });
+
+export const jobUsageSlice = createIndexSlice("jobUsage", updateJobUsage);
+
+export const longRunsSlice = createIndexSlice("longRuns", updateLongRuns);
