@@ -1,0 +1,16 @@
+import { Component } from "react";
+
+/** After a render error, shows `Fallback`, whose `onRetry` mounts the children anew. */
+export default class ErrorBoundary extends Component {
+  state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  render() {
+    const { Fallback, children } = this.props;
+    if (!this.state.hasError) return children;
+    return <Fallback onRetry={() => this.setState({ hasError: false })} />;
+  }
+}

@@ -1,0 +1,109 @@
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "../theme";
+import Icon from "./Icon";
+import IconBadge from "./IconBadge";
+import Text from "./Text";
+import Touchable from "./Touchable";
+
+function RowTexts({
+  title,
+  titleColor,
+  subtitle,
+  value,
+  valueVariant = "bodyStrong",
+  valueColor,
+  detail,
+  detailColor,
+}) {
+  return (
+    <View style={styles.texts}>
+      <View style={styles.titles}>
+        <Text variant="bodyStrong" color={titleColor} numberOfLines={4}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="caption" color="textMuted">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {Boolean(value) && (
+        <View style={styles.values}>
+          <Text variant={valueVariant} color={valueColor}>
+            {value}
+          </Text>
+          {Boolean(detail) && (
+            <Text variant="label" color={detailColor}>
+              {detail}
+            </Text>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+/**
+ * A row with `title` and `subtitle` on the left, and `value` and `detail` on the right. `trailing`
+ * replaces the chevron inside the row's target; `action` is a separate control beside it.
+ */
+export default function ListRow({
+  icon,
+  iconTone,
+  leading = icon && <IconBadge icon={icon} tone={iconTone} size="small" />,
+  onPress,
+  action,
+  trailing = onPress && !action && <Icon name="chevron-forward" size={18} color="textMuted" />,
+  touchableProps,
+  ...texts
+}) {
+  const label = [texts.title, texts.subtitle, texts.value, texts.detail].filter(Boolean).join(", ");
+  const style = [styles.content, action && styles.contentBesideAction];
+  const content = (
+    <>
+      {leading}
+      <RowTexts {...texts} />
+      {trailing}
+    </>
+  );
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable label={label} onPress={onPress} style={style} {...touchableProps}>
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible role="group" aria-label={label} style={style}>
+          {content}
+        </View>
+      )}
+      {action && <View style={styles.action}>{action}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    minHeight: 52,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
+  contentBesideAction: { minHeight: 64, paddingRight: spacing.sm },
+  // A value too wide for the row moves below the titles.
+  texts: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+  },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: "45%" },
+  values: { flexShrink: 1, alignItems: "flex-end", marginLeft: "auto" },
+  action: { maxWidth: "50%", paddingRight: 14 },
+});

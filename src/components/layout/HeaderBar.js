@@ -1,0 +1,35 @@
+import { StyleSheet, View } from "react-native";
+
+import { size, spacing } from "../../theme";
+import Text from "../Text";
+
+/** A centred title between two icon buttons. */
+export default function HeaderBar({ title, subtitle, leading, trailing }) {
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>{leading}</View>
+      <View style={styles.titles}>
+        <Text role="heading" variant="heading" align="center" maxFontSizeMultiplier={1.4}>
+          {title}
+        </Text>
+        {subtitle && (
+          <Text variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1.4}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <View style={styles.side}>{trailing}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
+  },
+  side: { width: size.minTouchTarget },
+  titles: { flex: 1 },
+});

@@ -1,0 +1,19 @@
+import { FlatList } from "react-native";
+
+import useScrollProps from "./useScrollProps";
+
+const RENDER_WINDOW_SCREEN_COUNT = 5;
+
+/** A virtualized list with the margins of a screen. */
+export default function ScreenList(props) {
+  const scrollProps = useScrollProps();
+  return (
+    <FlatList
+      initialNumToRender={8}
+      maxToRenderPerBatch={4}
+      windowSize={RENDER_WINDOW_SCREEN_COUNT}
+      {...scrollProps}
+      {...props}
+    />
+  );
+}

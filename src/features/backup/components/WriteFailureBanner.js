@@ -1,0 +1,53 @@
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
+import { useDispatch, useSelector } from "react-redux";
+
+import { Button, ListRow, useAnnouncement } from "../../../components";
+import { selectHasFailedWrite } from "../../../redux/selectors/state";
+import { flushWrites } from "../../../redux/thunks/lifecycle";
+import { createUseStyles, spacing } from "../../../theme";
+
+/** Shows a banner above `children` for as long as a change is not in storage. */
+export default function WriteFailureBanner({ children }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const hasFailed = useSelector(selectHasFailedWrite);
+  const childInsets = useMemo(
+    () => (hasFailed ? { ...insets, top: 0 } : insets),
+    [hasFailed, insets],
+  );
+  useAnnouncement(hasFailed ? t("errors.writeTitle") : null);
+
+  return (
+    <>
+      {hasFailed && (
+        <View role="alert" style={[styles.banner, { paddingTop: insets.top }]}>
+          <ListRow
+            title={t("errors.writeTitle")}
+            titleColor="danger"
+            subtitle={t("errors.writeText")}
+            action={
+              <Button
+                variant="surface"
+                size="small"
+                title={t("errors.retry")}
+                onPress={() => dispatch(flushWrites())}
+                style={styles.retry}
+              />
+            }
+          />
+        </View>
+      )}
+      <SafeAreaInsetsContext value={childInsets}>{children}</SafeAreaInsetsContext>
+    </>
+  );
+}
+
+const useStyles = createUseStyles((colors) => ({
+  banner: { backgroundColor: colors.dangerTint },
+  retry: { paddingHorizontal: spacing.lg },
+}));

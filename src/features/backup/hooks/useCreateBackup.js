@@ -1,0 +1,22 @@
+import { useTranslation } from "react-i18next";
+import { useDispatch } from "react-redux";
+
+import { showToast, useServices } from "../../../components";
+import { toLocalDate } from "../../../domain/dates";
+import { exportBackup, recordBackup } from "../../../redux/thunks/backup";
+
+export default function useCreateBackup(runWithProgress) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { files } = useServices();
+
+  return async function createBackup() {
+    const { text, exportedAt } = await runWithProgress(t("backup.creating"), (reportProgress) =>
+      dispatch(exportBackup(reportProgress)),
+    );
+    const name = `piecewise-backup-${toLocalDate(exportedAt)}.json`;
+    await files.shareFile({ name, text, mimeType: "application/json" });
+    await dispatch(recordBackup(exportedAt));
+    showToast({ title: t("backup.createdToast"), message: name });
+  };
+}

@@ -1,0 +1,2 @@
+export { default as DayDisruptions } from "./components/DayDisruptions";
+export { default as DisruptionForm } from "./components/DisruptionForm";

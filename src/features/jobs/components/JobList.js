@@ -1,0 +1,122 @@
+import { useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import JobRow from "./JobRow";
+import {
+  ChoiceSheet,
+  Column,
+  EmptyState,
+  IconButton,
+  RowGroupItem,
+  ScreenList,
+  SearchField,
+  SegmentedControl,
+  useOpenSheet,
+} from "../../../components";
+import { sortBy } from "../../../domain/collections";
+import { spacing } from "../../../theme";
+import { HistoryStatus } from "../../runs";
+import useJobSearch from "../hooks/useJobSearch";
+import useJobStats from "../hooks/useJobStats";
+
+function SortButton({ isByWage, onChange }) {
+  const { t } = useTranslation();
+  const openSheet = useOpenSheet();
+
+  async function handlePress() {
+    const choice = await openSheet(ChoiceSheet, {
+      title: t("jobs.sort"),
+      choices: [
+        { value: false, icon: "text-outline", title: t("jobs.sortByName") },
+        {
+          value: true,
+          icon: "trending-up",
+          title: t("jobs.sortByWage"),
+          subtitle: t("jobs.sortByWageHint"),
+        },
+      ],
+    });
+    onChange(choice ?? isByWage);
+  }
+
+  return (
+    <IconButton
+      icon="swap-vertical"
+      tone={isByWage ? "primary" : "surface"}
+      label={`${t("jobs.sort")}, ${isByWage ? t("jobs.sortByWage") : t("jobs.sortByName")}`}
+      onPress={handlePress}
+    />
+  );
+}
+
+function NoJobs({ query, isArchived }) {
+  const { t } = useTranslation();
+  if (query.trim() !== "") {
+    return <EmptyState icon="search" title={t("jobs.noMatch")} message={t("jobs.noMatchHint")} />;
+  }
+  return (
+    <EmptyState
+      icon="archive-outline"
+      title={isArchived ? t("jobs.noArchived") : t("jobs.noActive")}
+      message={isArchived ? t("jobs.noArchivedHint") : t("jobs.noActiveHint")}
+    />
+  );
+}
+
+export default function JobList() {
+  const { t } = useTranslation();
+  const [isArchived, setIsArchived] = useState(false);
+  const [isByWage, setIsByWage] = useState(false);
+  const { jobs, query, setQuery } = useJobSearch({ isArchived });
+  const { history, statsByJobId } = useJobStats(isByWage);
+
+  const rows = useMemo(() => {
+    const rowsByName = jobs.map((job) => ({
+      job,
+      hourlyWage: statsByJobId?.get(job.id)?.hourlyWage,
+    }));
+    return statsByJobId ? sortBy(rowsByName, (row) => -(row.hourlyWage ?? -Infinity)) : rowsByName;
+  }, [jobs, statsByJobId]);
+
+  const header = (
+    <Column paddingBottom="md">
+      <View style={styles.toolbar}>
+        <View style={styles.search}>
+          <SearchField label={t("jobs.search")} query={query} onChange={setQuery} />
+        </View>
+        <SortButton isByWage={isByWage} onChange={setIsByWage} />
+      </View>
+      <SegmentedControl
+        label={t("tabs.jobs")}
+        options={[
+          { value: false, title: t("jobs.active") },
+          { value: true, title: t("jobs.archived") },
+        ]}
+        value={isArchived}
+        onChange={setIsArchived}
+      />
+      {history.status !== "loaded" && <HistoryStatus {...history} />}
+    </Column>
+  );
+
+  return (
+    <ScreenList
+      data={rows}
+      keyExtractor={({ job }) => job.id}
+      automaticallyAdjustKeyboardInsets
+      ListHeaderComponent={header}
+      ListEmptyComponent={<NoJobs query={query} isArchived={isArchived} />}
+      renderItem={({ item, index }) => (
+        <RowGroupItem index={index} count={rows.length}>
+          <JobRow {...item} />
+        </RowGroupItem>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  search: { flex: 1 },
+});

@@ -1,0 +1,2 @@
+export { default as LiveActivitySetting } from "./components/LiveActivitySetting";
+export { default as useLiveActivity } from "./hooks/useLiveActivity";

@@ -1,0 +1,119 @@
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { useDispatch } from "react-redux";
+import * as v from "valibot";
+
+import {
+  AmountField,
+  Button,
+  Field,
+  FormScreen,
+  Icon,
+  ListRow,
+  RowGroup,
+  TextField,
+  ToggleRow,
+  useConfirmation,
+  useFieldSchemas,
+  useFormatters,
+  useScreenForm,
+} from "../../../components";
+import { MAX_PAY_AMOUNT } from "../../../domain/limits";
+import { PAY_COMPONENT_TYPES } from "../../../domain/pay";
+import { deletePayComponent, savePayComponent } from "../../../redux/thunks/payComponents";
+
+function TypeField({ value, onChange }) {
+  const { t } = useTranslation();
+  return (
+    <Field label={t("fields.type")}>
+      <RowGroup>
+        {PAY_COMPONENT_TYPES.map((type) => (
+          <ListRow
+            key={type}
+            title={t(`components.types.${type}`)}
+            touchableProps={{ role: "radio", "aria-checked": type === value }}
+            trailing={
+              <Icon
+                name={type === value ? "checkmark-circle" : "ellipse-outline"}
+                color={type === value ? "primaryText" : "textMuted"}
+                size={24}
+              />
+            }
+            onPress={() => onChange(type)}
+          />
+        ))}
+      </RowGroup>
+    </Field>
+  );
+}
+
+/**
+ * Edits `component`, or creates `componentId` when that is null. With `closedPeriod` the component
+ * belongs to that period alone.
+ */
+export default function PayComponentForm({ componentId, component, closedPeriod }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const askConfirmation = useConfirmation();
+  const { formatAmountInput, formatDateRange } = useFormatters();
+  const { name, createAmount } = useFieldSchemas();
+  const amount = createAmount({ maximum: MAX_PAY_AMOUNT, isZeroAllowed: true });
+  const { control, changeField, handleSubmit, closeScreen } = useScreenForm(
+    v.object({ name, type: v.string(), amount, active: v.boolean() }),
+    {
+      name: component?.name ?? "",
+      type: component?.type ?? (closedPeriod ? "perPeriod" : "perHour"),
+      amount: formatAmountInput(component?.amount),
+      active: component?.active ?? true,
+    },
+  );
+  const [type, active] = useWatch({ control, name: ["type", "active"] });
+  const periodStart = closedPeriod?.start;
+  const scopeHint = closedPeriod ? t("components.closedScopeHint") : t("components.scopeHint");
+
+  const handleSave = handleSubmit(async (fields) => {
+    await dispatch(savePayComponent({ component: { id: componentId, ...fields }, periodStart }));
+    closeScreen();
+  });
+
+  async function handleDelete() {
+    const isConfirmed = await askConfirmation({
+      icon: "trash-outline",
+      tone: "danger",
+      title: t("components.deleteTitle", { name: component.name }),
+      message: scopeHint,
+      confirmTitle: t("components.delete"),
+    });
+    if (!isConfirmed) return;
+    await dispatch(deletePayComponent({ componentId, periodStart }));
+    closeScreen();
+  }
+
+  return (
+    <FormScreen
+      title={component ? t("components.edit") : t("components.new")}
+      subtitle={closedPeriod && formatDateRange(closedPeriod)}
+      deleteAction={component && { label: t("components.delete"), onPress: handleDelete }}
+      footer={<Button title={t("components.save")} onPress={handleSave} />}
+    >
+      <TextField control={control} name="name" label={t("fields.name")} />
+      <TypeField value={type} onChange={(value) => changeField("type", value)} />
+      <AmountField
+        control={control}
+        name="amount"
+        label={t("fields.amountLabel")}
+        suffix={t(`units.${type}`)}
+        hint={scopeHint}
+      />
+      {!closedPeriod && (
+        <RowGroup>
+          <ToggleRow
+            title={t("components.active")}
+            isOn={active}
+            onChange={(value) => changeField("active", value)}
+          />
+        </RowGroup>
+      )}
+    </FormScreen>
+  );
+}

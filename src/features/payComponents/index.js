@@ -1,0 +1,2 @@
+export { default as PayComponentForm } from "./components/PayComponentForm";
+export { default as PayComponentList } from "./components/PayComponentList";

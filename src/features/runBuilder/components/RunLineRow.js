@@ -1,0 +1,94 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import Sortable from "react-native-sortables";
+
+import RoundsStepper from "./RoundsStepper";
+import {
+  ChoiceSheet,
+  Divider,
+  FieldMessage,
+  Icon,
+  Text,
+  Touchable,
+  useFormatters,
+  useOpenSheet,
+} from "../../../components";
+import { calculateLineValue } from "../../../domain/runs";
+import { createUseStyles, radius, size, spacing } from "../../../theme";
+
+export default function RunLineRow({ entry, index, draft }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const openSheet = useOpenSheet();
+  const styles = useStyles();
+  const name = entry.jobNameSnapshot;
+
+  // Offers by button what dragging does.
+  async function handleOptionsPress() {
+    const choices = [
+      index > 0 && { value: "up", icon: "arrow-up", title: t("builder.moveUp") },
+      index < draft.entries.length - 1 && {
+        value: "down",
+        icon: "arrow-down",
+        title: t("builder.moveDown"),
+      },
+      { value: "remove", icon: "trash-outline", title: t("builder.remove") },
+    ];
+    const choice = await openSheet(ChoiceSheet, { title: name, choices: choices.filter(Boolean) });
+    if (choice === "up") draft.moveEntry(index, index - 1);
+    if (choice === "down") draft.moveEntry(index, index + 1);
+    if (choice === "remove") draft.removeEntry(entry);
+  }
+
+  return (
+    <View style={styles.item}>
+      {index > 0 && <Divider />}
+      <View style={styles.row}>
+        <Sortable.Handle style={styles.handle}>
+          <Icon name="reorder-two" size={22} color="textMuted" />
+        </Sortable.Handle>
+        <Touchable
+          label={t("builder.lineOptions", { name })}
+          onPress={handleOptionsPress}
+          style={styles.titles}
+        >
+          <Text variant="bodyStrong">{name}</Text>
+          <Text variant="caption" color="textMuted">
+            {formatMoney(calculateLineValue(entry))}
+          </Text>
+        </Touchable>
+        <RoundsStepper
+          entry={entry}
+          onChangeText={(text) => draft.changeRounds(entry, text)}
+          onRemove={() => draft.removeEntry(entry)}
+        />
+      </View>
+      {entry.error && (
+        <View style={styles.error}>
+          <FieldMessage error={entry.error} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createUseStyles((colors) => ({
+  item: { borderRadius: radius.card, backgroundColor: colors.surface },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    paddingVertical: spacing.sm,
+    paddingRight: spacing.md,
+  },
+  handle: {
+    alignItems: "center",
+    justifyContent: "center",
+    width: size.minTouchTarget,
+    height: size.minTouchTarget,
+  },
+  // On a narrow screen the stepper moves below a name that would have less room than this.
+  titles: { flexGrow: 1, flexBasis: 120, justifyContent: "center", paddingRight: spacing.sm },
+  error: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+}));

@@ -1,0 +1,42 @@
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { useDispatch, useSelector } from "react-redux";
+
+import RunListRow from "./RunListRow";
+import { IconBadge, RowGroup, Section } from "../../../components";
+import { formatRunTitle } from "../../../helpers/runText";
+import { selectRecentRunLists } from "../../../redux/selectors/runs";
+import { selectJobs } from "../../../redux/selectors/state";
+import { loadRecentRuns } from "../../../redux/thunks/history";
+import useStartRun from "../hooks/useStartRun";
+
+export default function RunAgainSection() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const startRun = useStartRun();
+  const runLists = useSelector(selectRecentRunLists);
+  const jobs = useSelector(selectJobs);
+
+  // Archiving a job or restoring a backup changes `jobs`, and can leave too few lists loaded.
+  useEffect(() => {
+    // If older days cannot be read, the loaded lists remain. Day detail reports the cause.
+    dispatch(loadRecentRuns()).catch(() => {});
+  }, [dispatch, jobs]);
+
+  if (runLists.length === 0) return null;
+  return (
+    <Section title={t("today.runAgain")}>
+      <RowGroup>
+        {runLists.map(({ key, lines }) => (
+          <RunListRow
+            key={key}
+            lines={lines}
+            trailing={<IconBadge icon="repeat" />}
+            touchableProps={{ label: `${t("today.runAgain")}: ${formatRunTitle(lines, t)}` }}
+            onPress={() => startRun({ lines })}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,28 @@
+import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
+
+import { getBalanceColor, Grid, StatTile, useFormatters } from "../../../components";
+import { calculateRunFigures, isFinished } from "../../../domain/runs";
+import { formatBalance, formatDuration } from "../../../helpers/durationFormat";
+import { selectRunTargetWage } from "../../../redux/selectors/periods";
+import useTotalsTime from "../hooks/useTotalsTime";
+
+export default function RunFigures({ run }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const targetWage = useSelector((state) => selectRunTargetWage(state, run));
+  const now = useTotalsTime();
+  const { value, loggedMs, targetMs, balanceMs } = calculateRunFigures(run, targetWage, now);
+  return (
+    <Grid columnCount={2}>
+      <StatTile label={t("figures.totalValue")} value={formatMoney(value)} />
+      <StatTile label={t("figures.targetTime")} value={formatDuration(targetMs)} />
+      <StatTile label={t("figures.loggedTime")} value={formatDuration(loggedMs)} />
+      <StatTile
+        label={isFinished(run) ? t("figures.balance") : t("runDetail.balanceIfDone")}
+        value={formatBalance(balanceMs)}
+        color={getBalanceColor(balanceMs)}
+      />
+    </Grid>
+  );
+}

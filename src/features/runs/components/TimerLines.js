@@ -1,0 +1,56 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Icon, SpreadRow, Text, Touchable, useFormatters } from "../../../components";
+import { calculateLineValue } from "../../../domain/runs";
+import { formatLineTitle, formatRunTitle } from "../../../helpers/runText";
+import { createUseStyles, radius, spacing } from "../../../theme";
+
+// More lines would push Pause and Finish off a small screen.
+const MAX_VISIBLE_LINE_COUNT = 3;
+
+export default function TimerLines({ run }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatMoney } = useFormatters();
+  const styles = useStyles();
+  const hiddenLineCount = run.lines.length - MAX_VISIBLE_LINE_COUNT;
+  return (
+    <Touchable
+      label={t("timer.openRun", { title: formatRunTitle(run.lines, t) })}
+      onPress={() => navigation.navigate("RunDetail", { runId: run.id })}
+      style={styles.box}
+    >
+      <View style={styles.lines}>
+        {run.lines.slice(0, MAX_VISIBLE_LINE_COUNT).map((line) => (
+          <SpreadRow key={line.id} style={styles.line}>
+            <Text color="onPrimary">{formatLineTitle(line)}</Text>
+            <Text variant="bodyStrong" color="onPrimary">
+              {formatMoney(calculateLineValue(line))}
+            </Text>
+          </SpreadRow>
+        ))}
+        {hiddenLineCount > 0 && (
+          <Text color="onPrimary">{t("timer.moreLines", { more: hiddenLineCount })}</Text>
+        )}
+      </View>
+      <Icon name="chevron-forward" size={18} color="onPrimary" />
+    </Touchable>
+  );
+}
+
+const useStyles = createUseStyles((colors) => ({
+  box: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingVertical: 9,
+    paddingLeft: 14,
+    paddingRight: spacing.sm,
+    borderRadius: radius.tile,
+    backgroundColor: colors.gradientInset,
+  },
+  lines: { flex: 1, gap: spacing.xs },
+  line: { rowGap: 0 },
+}));

@@ -1,0 +1,16 @@
+export { default as ActiveRunPanel } from "./components/ActiveRunPanel";
+export { default as DayRunCard } from "./components/DayRunCard";
+export { default as FinishedRunRows } from "./components/FinishedRunRows";
+export { default as HistoryStatus } from "./components/HistoryStatus";
+export { default as IdleCard } from "./components/IdleCard";
+export { default as PrimaryRunButtons } from "./components/PrimaryRunButtons";
+export { default as RunAgainSection } from "./components/RunAgainSection";
+export { default as RunFigures } from "./components/RunFigures";
+export { default as RunLinesSection } from "./components/RunLinesSection";
+export { default as RunSegmentsSection } from "./components/RunSegmentsSection";
+export { default as WaitingRuns } from "./components/WaitingRuns";
+export { default as useLoadedRange } from "./hooks/useLoadedRange";
+export { default as useRunActions } from "./hooks/useRunActions";
+export { default as useSegmentEditor } from "./hooks/useSegmentEditor";
+export { default as useStartRun } from "./hooks/useStartRun";
+export { default as useTotalsTime } from "./hooks/useTotalsTime";

@@ -1,0 +1,3 @@
+export { default as TourProvider } from "./components/TourProvider";
+export { default as TourTarget } from "./components/TourTarget";
+export { useTour } from "./lib/TourContext";

@@ -1,0 +1,40 @@
+import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
+
+import { Button, Screen, ScreenScroll, TabHeader, useFormatters } from "../components";
+import { PeriodBalanceButton, TodayTotals } from "../features/periods";
+import { ActiveRunPanel, IdleCard, RunAgainSection, WaitingRuns } from "../features/runs";
+import { TargetWageReminder } from "../features/settings";
+import { selectActiveRun } from "../redux/selectors/runs";
+import { selectToday } from "../redux/selectors/state";
+
+export default function TodayScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const today = useSelector(selectToday);
+  const activeRun = useSelector(selectActiveRun);
+  return (
+    <Screen>
+      <TabHeader title={t("tabs.today")} subtitle={formatDate(today.date, "weekdayDate")}>
+        <PeriodBalanceButton />
+      </TabHeader>
+      {/* The key scrolls to the top when a run from the lists below takes the timer card. */}
+      <ScreenScroll key={activeRun?.id}>
+        {activeRun ? <ActiveRunPanel run={activeRun} /> : <IdleCard />}
+        <TargetWageReminder />
+        <TodayTotals todayDate={today.date} />
+        {!activeRun && (
+          <Button
+            variant="surface"
+            size="small"
+            icon="warning-outline"
+            title={t("disruptions.add")}
+            onPress={() => navigation.navigate("DisruptionEditor")}
+          />
+        )}
+        <WaitingRuns />
+        {!activeRun && <RunAgainSection />}
+      </ScreenScroll>
+    </Screen>
+  );
+}
