@@ -1,0 +1,7 @@
+module.exports = {
+  name: "Piecewise",
+  slug: "piecewise-preview",
+  platforms: ["web"],
+  userInterfaceStyle: "automatic",
+  web: { output: "single", favicon: "../assets/icon.png" },
+};
