@@ -85,6 +85,7 @@ export default function DevPanel() {
       <button onClick={resetToFreshInstall}>Reset to a fresh install</button>
       <Checkbox label="Storage writes fail" {...getFlagProps("areWritesFailing")} />
       <Checkbox label="Storage reads fail" {...getFlagProps("areReadsFailing")} />
+      <Checkbox label="Storage reads are slow" {...getFlagProps("areReadsSlow")} />
 
       <h2>Clock</h2>
       <p className="hint">{dayjs(clock.getNow()).format("ddd YYYY-MM-DD HH:mm:ss")}</p>

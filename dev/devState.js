@@ -11,6 +11,7 @@ export const DEFAULT_DEV_STATE = {
   isLiveActivityDisabled: false,
   liveActivity: null,
   areReadsFailing: false,
+  areReadsSlow: false,
   areWritesFailing: false,
 };
 

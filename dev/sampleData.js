@@ -60,7 +60,7 @@ function createFinishedRun(random, jobs, startsAt, timePercent) {
 
 function createShiftRuns(random, jobs, date, timePercent) {
   const runs = [];
-  const shiftStart = getLocalInstant(date, 7);
+  const shiftStart = getLocalInstant(date, 6);
   let startsAt = shiftStart + random.nextInteger(0, 10) * MINUTE_MS;
   while (startsAt < shiftStart + 7.5 * HOUR_MS) {
     runs.push(createFinishedRun(random, jobs, startsAt, timePercent));
@@ -108,7 +108,7 @@ export function createSampleData(now) {
     valuePerRound,
     note,
     archived: false,
-    createdAt: getLocalInstant(firstDate, 6),
+    createdAt: getLocalInstant(firstDate, 5),
   }));
   const parkedFrom = now - RUNNING_MS - PARKED_MS;
   // The worker needs 108% of the target time at first, and gets quicker by the week.

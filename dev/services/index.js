@@ -8,6 +8,10 @@ import { appState, clock, simulateReturnToApp } from "./clock";
 import { datePicker } from "./datePicker";
 import { files } from "./files";
 
+const SLOW_READ_MS = 3000;
+
+const waitFor = (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs));
+
 const liveActivity = {
   async start(state) {
     const { isLiveActivityDisabled } = getDevState();
@@ -21,25 +25,28 @@ const liveActivity = {
 };
 
 const purchase = {
-  purchaseSupport: () =>
-    new Promise((resolve) => {
-      const { purchaseOutcome, purchaseDelayMs } = getDevState();
-      setTimeout(resolve, purchaseDelayMs, purchaseOutcome);
-    }),
+  async purchaseSupport() {
+    const { purchaseOutcome, purchaseDelayMs } = getDevState();
+    await waitFor(purchaseDelayMs);
+    return purchaseOutcome;
+  },
   // This store answers every purchase through its call.
   subscribe: () => () => {},
 };
 
-/** The real storage, with the failures that the dev panel switches on. */
-function withFaults(storage) {
-  const failWhen = (flagName, call) => (argument) =>
-    getDevState()[flagName] ? Promise.reject(new Error(`${flagName} is set`)) : call(argument);
-  return {
-    ...storage,
-    getMany: failWhen("areReadsFailing", storage.getMany),
-    setMany: failWhen("areWritesFailing", storage.setMany),
-  };
-}
+/** The real storage, with the faults that the dev panel switches on. */
+const withFaults = (storage) => ({
+  ...storage,
+  async getMany(keys) {
+    if (getDevState().areReadsFailing) throw new Error("areReadsFailing is set");
+    if (getDevState().areReadsSlow) await waitFor(SLOW_READ_MS);
+    return storage.getMany(keys);
+  },
+  async setMany(textsByKey) {
+    if (getDevState().areWritesFailing) throw new Error("areWritesFailing is set");
+    return storage.setMany(textsByKey);
+  },
+});
 
 export const services = {
   appState,

@@ -6,6 +6,12 @@ import IconBadge from "./IconBadge";
 import Text from "./Text";
 import Touchable from "./Touchable";
 
+/** The share of the row that a title keeps. A value that needs more moves below it. */
+function getTitleShare(title) {
+  if (title.length <= 10) return "36%";
+  return title.length <= 32 ? "48%" : "66%";
+}
+
 function RowTexts({
   title,
   titleColor,
@@ -18,7 +24,7 @@ function RowTexts({
 }) {
   return (
     <View style={styles.texts}>
-      <View style={styles.titles}>
+      <View style={[styles.titles, { flexBasis: getTitleShare(title) }]}>
         <Text variant="bodyStrong" color={titleColor} numberOfLines={4}>
           {title}
         </Text>
@@ -95,7 +101,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   contentBesideAction: { minHeight: 64, paddingRight: spacing.sm },
-  // A value too wide for the row moves below the titles.
   texts: {
     flex: 1,
     flexDirection: "row",
@@ -103,7 +108,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     columnGap: spacing.sm,
   },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: "45%" },
+  titles: { flexGrow: 1, flexShrink: 1 },
   values: { flexShrink: 1, alignItems: "flex-end", marginLeft: "auto" },
   action: { maxWidth: "50%", paddingRight: 14 },
 });

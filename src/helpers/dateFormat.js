@@ -40,6 +40,10 @@ export function createDateFormatters({ languageTag, uses24hourClock }) {
     return styles[styleName].weekday ? text[0].toUpperCase() + text.slice(1) : text;
   }
 
+  /** Uses `styleName` for a date in the year of `todayDate`, and gives the year otherwise. */
+  const formatNearDate = (date, todayDate, styleName) =>
+    formatDate(date, getYear(date) === getYear(todayDate) ? styleName : "withYear");
+
   const formatTime = (instant) =>
     formatWallClock(instant - new Date(instant).getTimezoneOffset() * MINUTE_MS, "time");
 
@@ -58,5 +62,5 @@ export function createDateFormatters({ languageTag, uses24hourClock }) {
       : `${startText} – ${formatDate(end, "day")}`;
   }
 
-  return { formatDate, formatTime, formatHour, formatDateRange };
+  return { formatDate, formatNearDate, formatTime, formatHour, formatDateRange };
 }

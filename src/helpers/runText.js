@@ -1,7 +1,8 @@
 import { formatDuration, getBalanceSign } from "./durationFormat";
 import { DAY_MS } from "../domain/time";
 
-export const formatLineTitle = (line) => `${line.jobNameSnapshot} × ${line.rounds}`;
+// The no-break space keeps the count on the line of its sign.
+export const formatLineTitle = (line) => `${line.jobNameSnapshot} ×\u00A0${line.rounds}`;
 
 export function formatRunTitle(lines, t) {
   if (lines.length === 0) return t("runs.untitled");

@@ -2,8 +2,8 @@ import { Text } from "react-native-svg";
 
 import { typography, useColors } from "../../theme";
 
-const CHARACTER_WIDTH = 6.6;
-const LABEL_MARGIN = 6;
+const CHARACTER_WIDTH = 6.4;
+const LABEL_MARGIN = 10;
 
 /** Estimates the room that the longest of `texts` needs, since SVG text cannot be measured. */
 export const estimateLabelWidth = (texts) =>

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 
 import { getLocalInstant, toLocalDate } from "../../domain/dates";
-import { getYear } from "../../helpers/dateFormat";
 import { useFormatters } from "../FormattersContext";
 import Field from "./Field";
 import InputFrame from "./InputFrame";
@@ -11,11 +10,11 @@ const toNoonInstant = (date) => getLocalInstant(date, 12);
 
 export default function DateField({ label, date, todayDate, maximumDate, error, hint, onChange }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDate, formatNearDate } = useFormatters();
   const text =
     date === todayDate
       ? t("fields.todayDate", { date: formatDate(date, "monthDay") })
-      : formatDate(date, getYear(date) === getYear(todayDate) ? "weekdayDate" : "withYear");
+      : formatNearDate(date, todayDate, "weekdayDate");
   return (
     <Field label={label} error={error} hint={hint}>
       <InputFrame isInvalid={Boolean(error)}>

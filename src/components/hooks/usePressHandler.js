@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { showToast } from "../toast";
 
-const DOUBLE_TAP_INTERVAL_MS = 300;
+export const DOUBLE_TAP_INTERVAL_MS = 300;
 const DOUBLE_TAP_RADIUS = 24;
 
 // Shared by all controls, since the first tap can put another control under the finger.

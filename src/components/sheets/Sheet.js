@@ -1,10 +1,11 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createUseStyles, radius, spacing } from "../../theme";
 import useBackButton from "../hooks/useBackButton";
+import { DOUBLE_TAP_INTERVAL_MS } from "../hooks/usePressHandler";
 
 export const SHEET_ANIMATION_MS = 220;
 
@@ -40,7 +41,13 @@ export default function Sheet({ isOpen, isOnTop, onDismiss, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef(null);
+  const [isOpening, setIsOpening] = useState(true);
   useBackButton(onDismiss);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsOpening(false), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   useEffect(() => {
     if (!isOpen) sheetRef.current.forceClose();
@@ -65,16 +72,14 @@ export default function Sheet({ isOpen, isOnTop, onDismiss, children }) {
           <View
             testID="sheet"
             onAccessibilityEscape={onDismiss}
-            style={[
-              styles.content,
-              { paddingBottom: insets.bottom + spacing.xl },
-              !isOpen && styles.closing,
-            ]}
+            style={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
           >
             {children}
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
+      {/* Takes the second tap of a double tap, which would dismiss or answer the sheet. */}
+      {(isOpening || !isOpen) && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }
@@ -95,5 +100,4 @@ const useStyles = createUseStyles((colors) => ({
     backgroundColor: colors.border,
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.xl },
-  closing: { pointerEvents: "none" },
 }));

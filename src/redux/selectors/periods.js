@@ -55,11 +55,12 @@ export function selectElapsedSnapshot(state, date) {
 }
 
 export const selectPeriodTerms = createSelector(
-  [selectPeriod, selectCurrentTerms, selectToday],
-  (period, currentTerms, today) => {
+  [selectPeriod, selectCurrentTerms, selectClosedPeriods, selectToday],
+  (period, currentTerms, [firstSnapshot], today) => {
     if (period.snapshot) return period.snapshot;
+    if (period.end >= today.date) return currentTerms;
     // An elapsed period without a snapshot precedes all records, and earns no perPeriod component.
-    return period.end < today.date ? { ...currentTerms, payComponents: [] } : currentTerms;
+    return { targetWage: (firstSnapshot ?? currentTerms).targetWage, payComponents: [] };
   },
 );
 

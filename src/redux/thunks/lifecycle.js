@@ -47,4 +47,7 @@ export const launchApp = createCommand(async (context) => {
 export const refreshCalendar = createCommand((context) => commitCalendar(context));
 
 /** Resolves when all changes have been written or have failed. Retries a failed write. */
-export const flushWrites = createCommand(({ writeQueue }) => writeQueue.flush());
+export const flushWrites =
+  () =>
+  (dispatch, getState, { writeQueue, enqueueCommand }) =>
+    enqueueCommand(writeQueue.flush);

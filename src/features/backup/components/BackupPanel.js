@@ -15,16 +15,14 @@ import {
 } from "../../../components";
 import { toLocalDate } from "../../../domain/dates";
 import StoredDataError from "../../../redux/persistence/StoredDataError";
-import { selectIsBackupDue } from "../../../redux/selectors/backup";
 import { selectBackupStatus } from "../../../redux/selectors/state";
+import useBackupStatus from "../hooks/useBackupStatus";
 import useCreateBackup from "../hooks/useCreateBackup";
 import useRestore from "../hooks/useRestore";
 
-function BackupHeading({ lastBackupAt }) {
+function BackupHeading() {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
-  const isDue = useSelector(selectIsBackupDue);
-  const date = lastBackupAt !== null && formatDate(toLocalDate(lastBackupAt), "withYear");
+  const { isDue, date } = useBackupStatus();
   const isCurrent = date && !isDue;
   return (
     <CardHeading
@@ -40,7 +38,7 @@ export default function BackupPanel() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate, formatTime } = useFormatters();
-  const { lastBackupAt, safetyCopy } = useSelector(selectBackupStatus);
+  const { safetyCopy } = useSelector(selectBackupStatus);
   const { progress, runWithProgress } = useProgress();
   const createBackup = useCreateBackup(runWithProgress);
   const { restoreFile, undoRestore } = useRestore(runWithProgress);
@@ -58,7 +56,7 @@ export default function BackupPanel() {
   return (
     <>
       <Card>
-        <BackupHeading lastBackupAt={lastBackupAt} />
+        <BackupHeading />
         <Button
           testID="backup-create"
           icon="share-outline"

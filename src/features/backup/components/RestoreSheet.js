@@ -1,6 +1,16 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
-import { Button, Grid, ListRow, RowGroup, SheetTitle, useFormatters } from "../../../components";
+import {
+  Button,
+  Grid,
+  RowGroup,
+  SheetTitle,
+  SpreadRow,
+  Text,
+  useFormatters,
+} from "../../../components";
+import { spacing } from "../../../theme";
 
 export default function RestoreSheet({ message, summary, onClose }) {
   const { t } = useTranslation();
@@ -23,7 +33,16 @@ export default function RestoreSheet({ message, summary, onClose }) {
       />
       <RowGroup isInset>
         {rows.map(([title, value]) => (
-          <ListRow key={title} title={title} titleColor="textMuted" value={value} />
+          <SpreadRow
+            key={title}
+            accessible
+            role="group"
+            aria-label={`${title}, ${value}`}
+            style={styles.row}
+          >
+            <Text color="textMuted">{title}</Text>
+            <Text variant="bodyStrong">{value}</Text>
+          </SpreadRow>
         ))}
       </RowGroup>
       <Grid>
@@ -37,3 +56,5 @@ export default function RestoreSheet({ message, summary, onClose }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingHorizontal: spacing.lg, paddingVertical: 10 } });

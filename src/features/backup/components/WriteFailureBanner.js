@@ -1,10 +1,10 @@
-import { useMemo } from "react";
+import { useEffect, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 import { useDispatch, useSelector } from "react-redux";
 
-import { Button, ListRow, useAnnouncement } from "../../../components";
+import { Button, ListRow, useAnnouncement, useServices } from "../../../components";
 import { selectHasFailedWrite } from "../../../redux/selectors/state";
 import { flushWrites } from "../../../redux/thunks/lifecycle";
 import { createUseStyles, spacing } from "../../../theme";
@@ -13,6 +13,7 @@ import { createUseStyles, spacing } from "../../../theme";
 export default function WriteFailureBanner({ children }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const { appState } = useServices();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const hasFailed = useSelector(selectHasFailedWrite);
@@ -21,6 +22,9 @@ export default function WriteFailureBanner({ children }) {
     [hasFailed, insets],
   );
   useAnnouncement(hasFailed ? t("errors.writeTitle") : null);
+
+  // Leaving the app is the last chance to write, and returning may follow freeing up space.
+  useEffect(() => appState.subscribe(() => dispatch(flushWrites())), [appState, dispatch]);
 
   return (
     <>

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
 
 import { showToast, useServices } from "../../../components";
+import { MAX_BACKUP_BYTES } from "../../../domain/backup/format";
 import { toLocalDate } from "../../../domain/dates";
 import { exportBackup, recordBackup } from "../../../redux/thunks/backup";
 
@@ -17,6 +18,8 @@ export default function useCreateBackup(runWithProgress) {
     const name = `piecewise-backup-${toLocalDate(exportedAt)}.json`;
     await files.shareFile({ name, text, mimeType: "application/json" });
     await dispatch(recordBackup(exportedAt));
-    showToast({ title: t("backup.createdToast"), message: name });
+    const isTooLarge = text.length > MAX_BACKUP_BYTES;
+    const message = isTooLarge ? t("backup.tooLarge") : name;
+    showToast({ title: t("backup.createdToast"), message, isError: isTooLarge });
   };
 }

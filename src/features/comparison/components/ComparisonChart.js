@@ -22,7 +22,7 @@ const DATE_LABEL_Y = 162;
 function BarLabels({ points, selectedIndex, columnWidth, getColumnX, formatLabel }) {
   const { formatDate } = useFormatters();
   const dateTexts = points.map(({ snapshot }) => formatDate(snapshot.start, "monthDay"));
-  const dateInterval = estimateLabelWidth(dateTexts) * 0.9 > columnWidth ? 2 : 1;
+  const dateInterval = estimateLabelWidth(dateTexts) > columnWidth ? 2 : 1;
   return points.flatMap(({ value }, index) => [
     <ChartLabel
       key={`value-${index}`}

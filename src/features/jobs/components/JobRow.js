@@ -52,23 +52,25 @@ function JobRow({ job, hourlyWage = null }) {
       }
     : { icon: "play", label: t("jobs.startRound", { name: job.name }), onPress: handleStart };
 
-  return (
-    <SwipeActions actions={actions}>
-      <ListRow
-        title={job.name}
-        subtitle={showsTarget ? `${perRound} · ${t("figures.inlineTarget", { target })}` : perRound}
-        value={hasWage && formatWage(hourlyWage)}
-        valueColor={getSignColor(calculateDifference(hourlyWage, targetWage) ?? 0)}
-        onPress={() => navigation.navigate("JobEditor", { jobId: job.id })}
-        action={<IconButton tone="tint" {...buttonProps} />}
-        touchableProps={{
-          accessibilityActions: actions.map(({ label }) => ({ name: label, label })),
-          onAccessibilityAction: ({ nativeEvent }) =>
-            actions.find(({ label }) => label === nativeEvent.actionName).onPress(),
-        }}
-      />
-    </SwipeActions>
+  const renderRow = (isSwiped) => (
+    <ListRow
+      title={job.name}
+      subtitle={showsTarget ? `${perRound} · ${t("figures.inlineTarget", { target })}` : perRound}
+      value={hasWage && formatWage(hourlyWage)}
+      valueColor={getSignColor(calculateDifference(hourlyWage, targetWage) ?? 0)}
+      onPress={() => {
+        if (!isSwiped) navigation.navigate("JobEditor", { jobId: job.id });
+      }}
+      action={<IconButton tone="tint" {...buttonProps} />}
+      touchableProps={{
+        accessibilityActions: actions.map(({ label }) => ({ name: label, label })),
+        onAccessibilityAction: ({ nativeEvent }) =>
+          actions.find(({ label }) => label === nativeEvent.actionName).onPress(),
+      }}
+    />
   );
+
+  return <SwipeActions actions={actions} renderRow={renderRow} />;
 }
 
 export default memo(JobRow);

@@ -30,7 +30,7 @@ function ActionButton({ action: { label, icon, color, onPress }, onSelect }) {
 }
 
 /** Reveals `actions`, each `{ label, icon, color, onPress }`, when the row is swiped left. */
-export default function SwipeActions({ actions, children }) {
+export default function SwipeActions({ actions, renderRow }) {
   const colors = useColors();
   const [isRevealed, setIsRevealed] = useState(false);
   // The buttons exist only while they show, so that a screen reader never lands on a hidden one.
@@ -50,7 +50,7 @@ export default function SwipeActions({ actions, children }) {
       onSwipeableClose={() => setIsRevealed(false)}
       childrenContainerStyle={{ backgroundColor: colors.surface }}
     >
-      {children}
+      {renderRow(isRevealed)}
     </Swipeable>
   );
 }

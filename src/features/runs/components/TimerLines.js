@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { Icon, SpreadRow, Text, Touchable, useFormatters } from "../../../components";
 import { calculateLineValue } from "../../../domain/runs";
-import { formatLineTitle, formatRunTitle } from "../../../helpers/runText";
+import { formatRunTitle } from "../../../helpers/runText";
 import { createUseStyles, radius, spacing } from "../../../theme";
 
 // More lines would push Pause and Finish off a small screen.
@@ -25,7 +25,14 @@ export default function TimerLines({ run }) {
       <View style={styles.lines}>
         {run.lines.slice(0, MAX_VISIBLE_LINE_COUNT).map((line) => (
           <SpreadRow key={line.id} style={styles.line}>
-            <Text color="onPrimary">{formatLineTitle(line)}</Text>
+            <View style={styles.title}>
+              <Text color="onPrimary" numberOfLines={1}>
+                {line.jobNameSnapshot}
+              </Text>
+              <Text variant="bodyStrong" color="onPrimary" style={styles.rounds}>
+                × {line.rounds}
+              </Text>
+            </View>
             <Text variant="bodyStrong" color="onPrimary">
               {formatMoney(calculateLineValue(line))}
             </Text>
@@ -53,4 +60,6 @@ const useStyles = createUseStyles((colors) => ({
   },
   lines: { flex: 1, gap: spacing.xs },
   line: { rowGap: 0 },
+  title: { flexDirection: "row", flexGrow: 1, flexBasis: "60%", gap: spacing.xs },
+  rounds: { flexShrink: 0 },
 }));

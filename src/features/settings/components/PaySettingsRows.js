@@ -3,15 +3,14 @@ import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
 import { ListRow, RowGroup, useFormatters } from "../../../components";
-import { getYear } from "../../../helpers/dateFormat";
 import { selectPayComponents, selectSettings, selectToday } from "../../../redux/selectors/state";
 
 export default function PaySettingsRows() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate, formatHour, formatRate } = useFormatters();
+  const { formatHour, formatNearDate, formatRate } = useFormatters();
   const { targetHourlyWage, periodAnchor, dayStartHour, currency } = useSelector(selectSettings);
-  const isAnchorThisYear = getYear(useSelector(selectToday).date) === getYear(periodAnchor);
+  const todayDate = useSelector(selectToday).date;
   const activeCount = useSelector(selectPayComponents).filter(({ active }) => active).length;
   const rows = [
     {
@@ -24,7 +23,7 @@ export default function PaySettingsRows() {
       screen: "PeriodStart",
       icon: "calendar-outline",
       title: t("settings.periodStart"),
-      value: formatDate(periodAnchor, isAnchorThisYear ? "shortWeekdayDate" : "withYear"),
+      value: formatNearDate(periodAnchor, todayDate, "shortWeekdayDate"),
     },
     {
       screen: "DayStart",

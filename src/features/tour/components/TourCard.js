@@ -19,9 +19,19 @@ export default function TourCard({ stepIndex, onNext, onSkip }) {
     <View role="dialog" aria-label={title} style={styles.card}>
       <ScrollView bounces={false}>
         <Column gap="sm">
-          <Text variant="label" color="primaryText">
-            {progress}
-          </Text>
+          <SpreadRow>
+            <Text variant="label" color="primaryText">
+              {progress}
+            </Text>
+            <View style={styles.dots}>
+              {TOUR_STEPS.map((step) => (
+                <View
+                  key={step.name}
+                  style={[styles.dot, step.name === name && styles.activeDot]}
+                />
+              ))}
+            </View>
+          </SpreadRow>
           <Text role="heading" variant="metric">
             {title}
           </Text>
@@ -35,12 +45,8 @@ export default function TourCard({ stepIndex, onNext, onSkip }) {
           size="small"
           title={t("tour.skip")}
           onPress={onSkip}
+          style={styles.skip}
         />
-        <View style={styles.dots}>
-          {TOUR_STEPS.map((step) => (
-            <View key={step.name} style={[styles.dot, step.name === name && styles.activeDot]} />
-          ))}
-        </View>
         <Button
           title={isLast ? t("common.done") : t("tour.next")}
           isRepeatable={!isLast}
@@ -70,5 +76,6 @@ const useStyles = createUseStyles((colors) => ({
     opacity: 0.4,
   },
   activeDot: { width: 18, backgroundColor: colors.primary, opacity: 1 },
+  skip: { marginLeft: -spacing.sm },
   next: { paddingHorizontal: 22 },
 }));

@@ -7,7 +7,7 @@ import TourCard from "./TourCard";
 import { useBackButton, useLayoutSize } from "../../../components";
 import { createUseStyles, spacing } from "../../../theme";
 import useTargetFrame from "../hooks/useTargetFrame";
-import { calculateCardPosition } from "../lib/cardPosition";
+import { calculateStepLayout } from "../lib/stepLayout";
 
 const CARD_MARGIN = spacing.lg;
 const ARROW_SIZE = 16;
@@ -23,7 +23,12 @@ export default function TourOverlay({ targetView, ...cardProps }) {
 
   const top = insets.top + spacing.sm;
   const bottom = overlay.height - insets.bottom - spacing.sm;
-  const { y, arrowSide } = calculateCardPosition({ frame, cardHeight: card.height, top, bottom });
+  const { cardY, spotlight, arrowSide } = calculateStepLayout({
+    frame,
+    cardHeight: card.height,
+    top,
+    bottom,
+  });
   const arrowPosition = arrowSide && {
     [arrowSide]: -ARROW_SIZE / 2 + 1,
     left: frame.x + (frame.width - ARROW_SIZE) / 2 - CARD_MARGIN,
@@ -37,10 +42,10 @@ export default function TourOverlay({ targetView, ...cardProps }) {
       onAccessibilityEscape={cardProps.onSkip}
       style={StyleSheet.absoluteFill}
     >
-      <Spotlight width={overlay.width} height={overlay.height} frame={frame} />
+      <Spotlight width={overlay.width} height={overlay.height} frame={spotlight} />
       <View
         onLayout={card.onLayout}
-        style={[styles.position, { top: y, maxHeight: Math.max(0, bottom - top) }]}
+        style={[styles.position, { top: cardY, maxHeight: Math.max(0, bottom - top) }]}
       >
         {arrowPosition && <View style={[styles.arrow, arrowPosition]} />}
         <TourCard {...cardProps} />

@@ -1,0 +1,53 @@
+export async function showPeriods({ app, t, capture }) {
+  await app.openTab("period");
+  await capture("period");
+  await app.getRow(t("period.noWork")).scrollIntoViewIfNeeded();
+  await capture("period-days");
+  await app.tapTestId("period-previous");
+  await app.tapRow(t("payday.title"));
+  await app.fillField(t("payday.amount"), "2400");
+  await capture("payslip");
+  await app.tapButton(t("common.save"));
+  await capture("period-closed");
+  for (let stepCount = 0; stepCount < 4; stepCount += 1) await app.tapTestId("period-previous");
+  await app.getText(t("period.total")).evaluate((element) => element.scrollIntoView(false));
+  await app.page.mouse.move(160, 300);
+  await app.page.mouse.wheel(0, 60);
+  await capture("period-breakdown");
+}
+
+export async function showComparison({ app, t, capture }) {
+  await app.openTab("period");
+  await app.tapButton(t("comparison.title"));
+  await capture("comparison-wage");
+  await app.selectOption(t("comparison.metrics.earned"));
+  await capture("comparison-earned");
+  await app.tapDevControl("+14 days");
+  await app.selectOption(t("comparison.ranges.year"));
+  await app.selectOption(t("comparison.metrics.pace"));
+  await capture("comparison-year");
+}
+
+export async function showDay({ app, t, capture }) {
+  const endTime = t("fields.timePart", { label: t("segments.end") });
+  await app.openTab("period");
+  await app.tapRow(/^\D+12\b/);
+  await capture("day");
+  await app.tapRow(t("segments.edit"));
+  await app.pickValue(endTime, "06:00");
+  await capture("segment-error");
+  await app.tapRow(endTime);
+  await capture("segment-picker");
+  await app.tapButton(t("common.done"));
+  await app.dismissSheet();
+  await app.tapRow(t("segments.add"));
+  await app.pickValue(t("fields.timePart", { label: t("segments.start") }), "13:00");
+  await app.tapButton(t("common.save"));
+  await capture("segment-overlap");
+  await app.tapButton(t("segments.saveAnyway"));
+  await capture("day-overlap");
+  await app.tapRow(t("runs.state.finished"));
+  await capture("run-finished");
+  await app.tapRow(t("runs.state.finished"));
+  await capture("run-finish-time");
+}

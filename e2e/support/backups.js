@@ -1,0 +1,50 @@
+import { NOW } from "./test";
+import { createSampleData } from "../../dev/sampleData";
+import { serializeBackup } from "../../src/domain/backup/serializeBackup";
+import { multiplyAmount } from "../../src/domain/money";
+import { withLines } from "../../src/domain/runEdits";
+
+// Brings a period's earnings to about 10,000,000.
+const AMOUNT_FACTOR = 4000;
+const NAME_PADDING = " växellådshus med förstärkta infästningsöron och gängning";
+
+const scaleAmount = (amount) => multiplyAmount(amount, AMOUNT_FACTOR);
+const lengthenName = (name) => (name + NAME_PADDING).slice(0, 60).trim();
+
+const stressLine = (line) => ({
+  ...line,
+  jobNameSnapshot: lengthenName(line.jobNameSnapshot),
+  valuePerRoundSnapshot: scaleAmount(line.valuePerRoundSnapshot),
+});
+
+export const createSampleBackup = () => serializeBackup(createSampleData(NOW), NOW);
+
+/** The sample data in kronor, with 60-character names and very large amounts. */
+export function createStressBackup() {
+  const { settings, jobs, runs, payComponents, disruptions } = createSampleData(NOW);
+  const data = {
+    settings: {
+      ...settings,
+      currency: "kr",
+      targetHourlyWage: scaleAmount(settings.targetHourlyWage),
+    },
+    jobs: jobs.map((job) => ({
+      ...job,
+      name: lengthenName(job.name),
+      valuePerRound: scaleAmount(job.valuePerRound),
+    })),
+    runs: runs.map((run) => withLines(run, run.lines.map(stressLine))),
+    payComponents: payComponents.map((component) => ({
+      ...component,
+      name: lengthenName(component.name),
+      amount: scaleAmount(component.amount),
+    })),
+    disruptions: disruptions.map((entry) => ({
+      ...entry,
+      amount: scaleAmount(entry.amount),
+      hourlyRate: scaleAmount(entry.hourlyRate),
+    })),
+    closedPeriods: [],
+  };
+  return serializeBackup(data, NOW);
+}

@@ -1,0 +1,34 @@
+import { test as baseTest, expect } from "@playwright/test";
+
+import AppDriver from "./AppDriver";
+
+export const NOW = Date.parse("2027-01-13T14:42:00+01:00");
+
+function freezeDevClock(frozenAt) {
+  localStorage["piecewise-dev"] ??= JSON.stringify({ frozenAt, purchaseDelayMs: 0 });
+}
+
+/**
+ * Provides `app`, a fresh install whose clock is frozen at NOW. A test fails if the page logs a
+ * warning or an error, or makes a request that leaves localhost.
+ */
+export const test = baseTest.extend({
+  async app({ page, locale, baseURL }, runTest) {
+    const problems = [];
+    const isExternal = (url) => url.origin !== baseURL;
+    await page.route(isExternal, (route) => {
+      problems.push(`Request to ${route.request().url()}`);
+      return route.abort();
+    });
+    page.on("websocket", (socket) => problems.push(`WebSocket to ${socket.url()}`));
+    page.on("pageerror", (error) => problems.push(error.stack));
+    page.on("console", (message) => {
+      if (["warning", "error"].includes(message.type())) problems.push(message.text());
+    });
+
+    await page.addInitScript(freezeDevClock, NOW);
+    await page.goto("/");
+    await runTest(new AppDriver(page, locale));
+    expect(problems).toEqual([]);
+  },
+});
