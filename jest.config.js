@@ -10,7 +10,10 @@ const UNTRANSPILED_PACKAGES = [
   "standard-navigation",
 ];
 
-const LOGIC_TESTS = ["**/src/{domain,helpers,redux}/**/*.test.js", "**/test/store/*.test.js"];
+const LOGIC_TESTS = [
+  "**/src/{domain,helpers,locales,redux}/**/*.test.js",
+  "**/test/store/*.test.js",
+];
 
 const commonOptions = {
   roots: ["<rootDir>/src", "<rootDir>/test", "<rootDir>/modules"],
@@ -28,6 +31,11 @@ const createPhoneProject = (platform, testMatch) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch,
+  // The file that Metro picks. The worklets plugin misses the gestures in the CommonJS build.
+  moduleNameMapper: {
+    "^react-native-gesture-handler/ReanimatedSwipeable$":
+      "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+  },
   setupFilesAfterEnv: [
     ...commonOptions.setupFilesAfterEnv,
     "<rootDir>/test/setup/nativeModules.js",

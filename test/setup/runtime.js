@@ -1,3 +1,5 @@
+require("jest-fail-on-console")();
+
 // Hermes lacks these, so code that depends on one has to fail in tests too.
 delete Intl.PluralRules;
 delete Intl.RelativeTimeFormat;

@@ -39,7 +39,8 @@ export default function TourProvider({ children }) {
       <View aria-hidden={step !== undefined} collapsable={false} style={styles.content}>
         {children}
       </View>
-      {step && (
+      {/* Mounting after the navigator also puts the overlay first in line for the back button. */}
+      {step && targetView && (
         <TourOverlay
           targetView={targetView}
           stepIndex={stepIndex}

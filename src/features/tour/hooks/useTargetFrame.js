@@ -26,7 +26,6 @@ export default function useTargetFrame(targetView, overlayRef) {
   const [frame, setFrame] = useState(null);
 
   useEffect(() => {
-    if (!targetView) return undefined;
     async function updateFrame() {
       const [target, overlay] = await Promise.all(
         [targetView, overlayRef.current].map(measureView),
