@@ -1,7 +1,7 @@
 import dayjs from "dayjs";
 import { useEffect, useReducer } from "react";
 
-import { DEFAULT_DEV_STATE, updateDevState, useDevState } from "./devState";
+import { clearDevState, updateDevState, useDevState } from "./devState";
 import LiveActivityView from "./LiveActivityView";
 import { createSampleData } from "./sampleData";
 import { services } from "./services";
@@ -31,12 +31,12 @@ async function loadSampleData() {
 }
 
 async function resetToFreshInstall() {
-  updateDevState(DEFAULT_DEV_STATE);
   for (const storage of [services.storage, services.safetyStorage]) {
     await storage.removeMany(await storage.getAllKeys());
     // A read waits for the removal's transaction, which the reload would otherwise abort.
     await storage.getAllKeys();
   }
+  clearDevState();
   location.reload();
 }
 

@@ -3,7 +3,7 @@ import { useSyncExternalStore } from "react";
 
 const STORAGE_KEY = "piecewise-dev";
 
-export const DEFAULT_DEV_STATE = {
+const DEFAULT_DEV_STATE = {
   clockOffsetMs: 0,
   frozenAt: null,
   purchaseOutcome: "purchased",
@@ -25,6 +25,9 @@ export function updateDevState(changes) {
   localStorage.setItem(STORAGE_KEY, JSON.stringify(devState));
   for (const listener of listeners) listener();
 }
+
+/** Takes effect at the next reload. */
+export const clearDevState = () => localStorage.removeItem(STORAGE_KEY);
 
 function subscribe(listener) {
   listeners.add(listener);

@@ -31,7 +31,7 @@ export async function showComparison({ app, t, capture }) {
 export async function showDay({ app, t, capture }) {
   const endTime = t("fields.timePart", { label: t("segments.end") });
   await app.openTab("period");
-  await app.tapRow(/^\D+12\b/);
+  await app.tapRow(/^\D*12\D*:/);
   await capture("day");
   await app.tapRow(t("segments.edit"));
   await app.pickValue(endTime, "06:00");

@@ -67,7 +67,7 @@ export async function showStorageFailures({ app, t, capture }) {
   await app.tapDevControl("Storage reads fail");
   await app.openTab("period");
   await app.tapTestId("period-previous");
-  await app.tapRow(/^\D+22\b/);
+  await app.tapRow(/^\D*22\D*:/);
   await capture("failure-history");
   await app.page.reload();
   await capture("failure-launch");
@@ -77,7 +77,7 @@ export async function showLoadingStates({ app, t, capture }) {
   await app.openTab("period");
   await app.tapDevControl("Storage reads are slow");
   await app.tapTestId("period-previous");
-  await app.tapRow(/^\D+22\b/);
+  await app.tapRow(/^\D*22\D*:/);
   await capture("loading-day");
   await app.tapButton(t("common.back"));
   await app.openBackupScreen();

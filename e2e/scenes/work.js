@@ -47,8 +47,8 @@ export async function showJobs({ app, t, capture }) {
 
 export async function showBuilder({ app, t, capture }) {
   await app.tapButton(t("tabs.newRun"));
-  await app.tapRow(t("builder.addJob", { name: "Cable harness" }));
-  await app.tapRow(t("builder.addJob", { name: "Drive shaft" }));
+  await app.tapRow(`${t("builder.add")}: Cable harness`);
+  await app.tapRow(`${t("builder.add")}: Drive shaft`);
   await app.page.getByRole("textbox").first().fill("8");
   await capture("builder");
   await app.page.getByRole("textbox").first().fill("100");

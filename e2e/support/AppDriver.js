@@ -119,6 +119,13 @@ export default class AppDriver {
     return this.operateDevPanel((panel) => panel.getByText(label, { exact: true }).click());
   }
 
+  resetToFreshInstall() {
+    return this.operateDevPanel(async (panel) => {
+      await panel.getByText("Reset to a fresh install").click();
+      await this.page.getByTestId("tour-skip").waitFor();
+    });
+  }
+
   async openBackupScreen() {
     await this.openTab("settings");
     await this.tapTestId("settings-backup");

@@ -52,7 +52,8 @@ function RowTexts({
 
 /**
  * A row with `title` and `subtitle` on the left, and `value` and `detail` on the right. `trailing`
- * replaces the chevron inside the row's target; `action` is a separate control beside it.
+ * replaces the chevron inside the row's target; `action` is a separate control beside it. The
+ * spoken label is all of the row's text, after any `labelPrefix`.
  */
 export default function ListRow({
   icon,
@@ -61,10 +62,14 @@ export default function ListRow({
   onPress,
   action,
   trailing = onPress && !action && <Icon name="chevron-forward" size={18} color="textMuted" />,
+  labelPrefix,
   touchableProps,
   ...texts
 }) {
-  const label = [texts.title, texts.subtitle, texts.value, texts.detail].filter(Boolean).join(", ");
+  const shownText = [texts.title, texts.subtitle, texts.value, texts.detail]
+    .filter(Boolean)
+    .join(", ");
+  const label = labelPrefix ? `${labelPrefix}: ${shownText}` : shownText;
   const style = [styles.content, action && styles.contentBesideAction];
   const content = (
     <>

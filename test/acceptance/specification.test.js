@@ -38,7 +38,7 @@ test("1: finishing the tour leads to the empty Today, and the tour stays away", 
 test("2: two rounds of 500 at a wage of 250 have a target of 4:00", async () => {
   await renderApp({ now: "07:00" });
   await tapButton("Build a run");
-  await tapButton("Add Housing");
+  await tapButton(/^Add: Housing/);
   await tapButton("More rounds of Housing");
   await tapButton("Start now");
 
@@ -64,7 +64,7 @@ test("4: starting a second run asks about the first, and Park lists it as parked
 
   expect(screen.getByText("Parked")).toBeOnTheScreen();
   expect(getButton("Resume Housing × 2")).toBeOnTheScreen();
-  expect(getButton("Open run: Bracket × 1")).toBeOnTheScreen();
+  expect(getButton(/^Open run: Bracket × 1/)).toBeOnTheScreen();
   expect(screen.getByText("Running")).toBeOnTheScreen();
 });
 

@@ -12,16 +12,16 @@ async function renderDay(options) {
 
 test("a segment across midnight shows each day's share", async () => {
   await renderDay({ runs: [buildRun({ times: [["22:00", "2027-01-06 06:00"]] })] });
-  expect(getButton("Edit time, 22:00 – 06:00, 2:00, This day's share of 8:00")).toBeOnTheScreen();
+  expect(getButton("Edit time, 22:00 – 06:00, This day's share of 8:00, 2:00")).toBeOnTheScreen();
   await tapButton("Back");
   await openDay("Jan 6");
-  expect(getButton("Edit time, 22:00 – 06:00, 6:00, This day's share of 8:00")).toBeOnTheScreen();
+  expect(getButton("Edit time, 22:00 – 06:00, This day's share of 8:00, 6:00")).toBeOnTheScreen();
 });
 
 test("Add run records untimed work on a day without any", async () => {
   const app = await renderDay();
   await tapButton("Add run");
-  await tapButton("Add Housing");
+  await tapButton(/^Add: Housing/);
   await tapButton("Set the time");
   await pickTime(app, /^End time/, "08:30");
   await tapButton("Save");

@@ -92,7 +92,7 @@ test("search ignores case and accents", async () => {
 test("one tap starts a round and shows it on Today", async () => {
   await renderJobs();
   await tapButton("Start one round of Housing");
-  expect(getButton("Open run: Housing × 1")).toBeOnTheScreen();
+  expect(getButton(/^Open run: Housing × 1/)).toBeOnTheScreen();
 });
 
 test("the swipe action Archive is an accessibility action too", async () => {

@@ -27,8 +27,8 @@ test("with a start at 12 a night is one day, and earns a perDay component once",
     payComponents: [buildComponent({ type: "perDay", amount: 100 })],
   });
   await openPeriod();
-  expect(getButton(/^Tuesday, Jan 5, 8:00 logged, \$1,100.00/)).toBeOnTheScreen();
-  expect(getButton("Wednesday, Jan 6, No work")).toBeOnTheScreen();
+  expect(getButton(/^Jan 5: Tuesday, 8:00 logged, \$1,100.00/)).toBeOnTheScreen();
+  expect(getButton("Jan 6: Today, No work")).toBeOnTheScreen();
 });
 
 test("with a start at 12 Today does not reset at midnight", async () => {

@@ -68,8 +68,8 @@ test("a night run is split at midnight and earns a perDay component twice", asyn
     payComponents: [buildComponent({ type: "perDay", amount: 100 })],
   });
   expect((await readPeriodFigures()).earned).toBe("$2,200.00");
-  expect(getButton("Tuesday, Jan 5, 2:00 logged, $100.00, 0:00")).toBeOnTheScreen();
-  expect(getButton("Wednesday, Jan 6, 6:00 logged, $2,100.00, 0:00")).toBeOnTheScreen();
+  expect(getButton("Jan 5: Tuesday, 2:00 logged, $100.00, 0:00")).toBeOnTheScreen();
+  expect(getButton("Jan 6: Today, 6:00 logged, $2,100.00, 0:00")).toBeOnTheScreen();
 });
 
 test("a run across a period's end gives time to both periods, and value and pace to the second", async () => {

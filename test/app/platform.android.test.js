@@ -19,7 +19,7 @@ async function pressBackButton() {
 describe("the back button", () => {
   test("closes the top sheet and nothing else", async () => {
     await renderApp({ runs: [buildRunningRun()] });
-    await tapButton("Open run: Housing × 2");
+    await tapButton(/^Open run: Housing × 2/);
     await tapButton(/07:00 – now/);
     await pressBackButton();
     expect(screen.queryByTestId("sheet")).toBeNull();

@@ -4,8 +4,7 @@ import { BRACKET, buildLine, buildRun, buildRunningRun, HOUSING } from "../suppo
 import { renderApp } from "../support/renderApp";
 import { listLabels, tapButton } from "../support/user";
 
-const listOffers = () =>
-  listLabels(/^Run again: /).map((label) => label.replace("Run again: ", ""));
+const listOffers = () => listLabels(/^Run again: /).map((label) => label.split(/[:,] /)[1]);
 
 /** One finished run per hour for each `[job, rounds]`, in order. */
 const buildHistory = (...jobRounds) =>
@@ -22,7 +21,7 @@ test("Today offers the last three distinct run lists, latest first", async () =>
 
 test("one tap starts the list at today's job values", async () => {
   await renderApp({ jobs: [{ ...HOUSING, valuePerRound: 625 }], runs: [buildRun()] });
-  await tapButton("Run again: Housing × 2");
+  await tapButton(/^Run again: Housing × 2/);
   expect(screen.getByText("Target 5:00")).toBeOnTheScreen();
 });
 

@@ -11,18 +11,19 @@ import {
   typeText,
 } from "../support/user";
 
-const listLineNames = () => listLabels(/^Move or remove/).map((label) => label.split(" ").at(-1));
+const listLineNames = () =>
+  listLabels(/^Move or remove/).map((label) => label.match(/remove (\w+)/)[1]);
 
 async function renderBuilder(options) {
   const app = await renderApp(options);
   await tapButton("New run");
-  await tapButton("Add Housing");
+  await tapButton(/^Add: Housing/);
   return app;
 }
 
 test("typed rounds update the total value and target time", async () => {
   await renderBuilder();
-  await tapButton("Add Bracket");
+  await tapButton(/^Add: Bracket/);
   await typeText("Rounds of Bracket", "10");
   expect(screen.getByLabelText("Total value, $1,750.00")).toBeOnTheScreen();
   expect(screen.getByLabelText("Target time, 7:00")).toBeOnTheScreen();
@@ -45,7 +46,7 @@ test("stepping down to one round offers to remove the line", async () => {
 
 test("a line moves by button as well as by dragging", async () => {
   await renderBuilder();
-  await tapButton("Add Bracket");
+  await tapButton(/^Add: Bracket/);
   await tapButton("Move or remove Bracket");
   await tapButton("Move up");
   expect(listLineNames()).toEqual(["Bracket", "Housing"]);
@@ -62,7 +63,7 @@ test("a job created from the builder joins the list", async () => {
 
 test("an archived job cannot be picked", async () => {
   await renderBuilder({ jobs: [HOUSING, { ...BRACKET, archived: true }] });
-  expect(queryButton("Add Bracket")).toBeNull();
+  expect(queryButton(/^Add: Bracket/)).toBeNull();
 });
 
 test("Queue lists the run on Today without starting it", async () => {

@@ -67,7 +67,7 @@ test("a reopened run is parked on Today and earns nothing", async () => {
 
 test("the open segment's start can be moved while the run goes on", async () => {
   const app = await renderApp({ now: "08:00", runs: [buildRunningRun("07:00")] });
-  await tapButton("Open run: Housing × 2");
+  await tapButton(/^Open run: Housing × 2/);
   await tapButton(/07:00 – now/);
   await pickTime(app, /^Start time/, "06:30");
   await tapButton("Save");

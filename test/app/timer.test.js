@@ -58,7 +58,7 @@ test("a run paused for another returns to the timer card when that one ends", as
   await tapButton("Start Bracket × 1");
   await tapButton(/^Pause it/);
   await tapButton("Finish");
-  expect(getButton("Open run: Housing × 2")).toBeOnTheScreen();
+  expect(getButton(/^Open run: Housing × 2/)).toBeOnTheScreen();
   expect(getButton("Resume")).toBeOnTheScreen();
 });
 

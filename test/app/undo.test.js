@@ -23,7 +23,7 @@ test("Undo parks the run when another has started", async () => {
   await tapButton("Finish");
   await tapButton("Start Bracket × 1");
   await tapButton("Undo");
-  expect(getButton("Open run: Bracket × 1")).toBeOnTheScreen();
+  expect(getButton(/^Open run: Bracket × 1/)).toBeOnTheScreen();
   expect(screen.getByText("Parked")).toBeOnTheScreen();
   expect(getButton("Housing × 2, 3:00 of 4:00 · $1,000.00")).toBeOnTheScreen();
 });

@@ -62,7 +62,7 @@ export async function pickTime(app, name, time) {
 /** `day` is as the list shows it, such as "Jan 5". */
 export async function openDay(day, { periodsBack = 0 } = {}) {
   await openPeriod({ periodsBack });
-  await tapButton(new RegExp(`day, ${day},`));
+  await tapButton(new RegExp(`^${day}:`));
 }
 
 export async function openPeriod({ periodsBack = 0 } = {}) {

@@ -46,17 +46,11 @@ function DayRow({ day, isToday }) {
         valueVariant: "body",
         valueColor: "textMuted",
       };
-  const label = [
-    formatDate(day.date, "weekdayDate"),
-    figures.subtitle,
-    figures.value,
-    figures.detail,
-  ];
   return (
     <ListRow
       leading={<DayNumber day={day} isToday={isToday} />}
       title={isToday ? t("tabs.today") : formatDate(day.date, "weekday")}
-      touchableProps={{ label: label.filter(Boolean).join(", ") }}
+      labelPrefix={formatDate(day.date, "monthDay")}
       onPress={() => navigation.navigate("DayDetail", { date: day.date })}
       {...figures}
     />

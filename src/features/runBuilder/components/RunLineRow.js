@@ -22,6 +22,7 @@ export default function RunLineRow({ entry, index, draft }) {
   const openSheet = useOpenSheet();
   const styles = useStyles();
   const name = entry.jobNameSnapshot;
+  const value = formatMoney(calculateLineValue(entry));
 
   // Offers by button what dragging does.
   async function handleOptionsPress() {
@@ -44,17 +45,19 @@ export default function RunLineRow({ entry, index, draft }) {
     <View style={styles.item}>
       {index > 0 && <Divider />}
       <View style={styles.row}>
-        <Sortable.Handle style={styles.handle}>
-          <Icon name="reorder-two" size={22} color="textMuted" />
+        <Sortable.Handle>
+          <View testID="drag-handle" style={styles.handle}>
+            <Icon name="reorder-two" size={22} color="textMuted" />
+          </View>
         </Sortable.Handle>
         <Touchable
-          label={t("builder.lineOptions", { name })}
+          label={`${t("builder.lineOptions", { name })}, ${value}`}
           onPress={handleOptionsPress}
           style={styles.titles}
         >
           <Text variant="bodyStrong">{name}</Text>
           <Text variant="caption" color="textMuted">
-            {formatMoney(calculateLineValue(entry))}
+            {value}
           </Text>
         </Touchable>
         <RoundsStepper

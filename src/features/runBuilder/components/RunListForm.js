@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { useStore } from "react-redux";
 
 import RunLineList from "./RunLineList";
@@ -60,11 +59,9 @@ export default function RunListForm({ title, draft, targetWage, children }) {
       </Column>
     ),
     ListEmptyComponent: (
-      <View>
-        <Text color="textMuted" align="center">
-          {query.trim() === "" ? t("builder.noJobsLeft") : t("jobs.noMatch")}
-        </Text>
-      </View>
+      <Text color="textMuted" align="center">
+        {query.trim() === "" ? t("builder.noJobsLeft") : t("jobs.noMatch")}
+      </Text>
     ),
     renderItem: ({ item: job, index }) => (
       <RowGroupItem index={index} count={availableJobs.length}>
@@ -72,7 +69,7 @@ export default function RunListForm({ title, draft, targetWage, children }) {
           title={job.name}
           subtitle={t("jobs.perRound", { amount: formatRate(job.valuePerRound) })}
           trailing={<IconBadge icon="add" />}
-          touchableProps={{ label: t("builder.addJob", { name: job.name }) }}
+          labelPrefix={t("builder.add")}
           onPress={() => handlePick(job)}
         />
       </RowGroupItem>

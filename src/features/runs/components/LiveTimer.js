@@ -17,7 +17,7 @@ export default function LiveTimer({ run, targetMs }) {
     <View accessible role="timer" aria-label={t("timer.spokenTime", { hours, minutes })}>
       <Text
         aria-hidden
-        testID="timer"
+
         variant="timer"
         color="onPrimary"
         numberOfLines={1}

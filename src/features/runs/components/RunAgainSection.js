@@ -4,7 +4,6 @@ import { useDispatch, useSelector } from "react-redux";
 
 import RunListRow from "./RunListRow";
 import { IconBadge, RowGroup, Section } from "../../../components";
-import { formatRunTitle } from "../../../helpers/runText";
 import { selectRecentRunLists } from "../../../redux/selectors/runs";
 import { selectJobs } from "../../../redux/selectors/state";
 import { loadRecentRuns } from "../../../redux/thunks/history";
@@ -32,7 +31,7 @@ export default function RunAgainSection() {
             key={key}
             lines={lines}
             trailing={<IconBadge icon="repeat" />}
-            touchableProps={{ label: `${t("today.runAgain")}: ${formatRunTitle(lines, t)}` }}
+            labelPrefix={t("today.runAgain")}
             onPress={() => startRun({ lines })}
           />
         ))}

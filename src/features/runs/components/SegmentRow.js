@@ -15,7 +15,7 @@ export default function SegmentRow({ segment, durationMs, note, hasWarning, onPr
   const noteColor = hasWarning ? "warning" : "textMuted";
   return (
     <Touchable
-      label={[t("segments.edit"), range, duration, note].filter(Boolean).join(", ")}
+      label={[t("segments.edit"), range, note, duration].filter(Boolean).join(", ")}
       onPress={onPress}
       style={[styles.row, hasWarning && styles.warning]}
     >

@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { Icon, SpreadRow, Text, Touchable, useFormatters } from "../../../components";
 import { calculateLineValue } from "../../../domain/runs";
-import { formatRunTitle } from "../../../helpers/runText";
+import { formatLineTitle } from "../../../helpers/runText";
 import { createUseStyles, radius, spacing } from "../../../theme";
 
 // More lines would push Pause and Finish off a small screen.
@@ -15,15 +15,22 @@ export default function TimerLines({ run }) {
   const navigation = useNavigation();
   const { formatMoney } = useFormatters();
   const styles = useStyles();
-  const hiddenLineCount = run.lines.length - MAX_VISIBLE_LINE_COUNT;
+  const visibleLines = run.lines.slice(0, MAX_VISIBLE_LINE_COUNT);
+  const hiddenLineCount = run.lines.length - visibleLines.length;
+  const moreText = hiddenLineCount > 0 && t("timer.moreLines", { more: hiddenLineCount });
+  const formatValue = (line) => formatMoney(calculateLineValue(line));
+  const spokenTexts = [
+    ...visibleLines.flatMap((line) => [formatLineTitle(line), formatValue(line)]),
+    moreText,
+  ];
   return (
     <Touchable
-      label={t("timer.openRun", { title: formatRunTitle(run.lines, t) })}
+      label={t("timer.openRun", { title: spokenTexts.filter(Boolean).join(", ") })}
       onPress={() => navigation.navigate("RunDetail", { runId: run.id })}
       style={styles.box}
     >
       <View style={styles.lines}>
-        {run.lines.slice(0, MAX_VISIBLE_LINE_COUNT).map((line) => (
+        {visibleLines.map((line) => (
           <SpreadRow key={line.id} style={styles.line}>
             <View style={styles.title}>
               <Text color="onPrimary" numberOfLines={1}>
@@ -34,13 +41,11 @@ export default function TimerLines({ run }) {
               </Text>
             </View>
             <Text variant="bodyStrong" color="onPrimary">
-              {formatMoney(calculateLineValue(line))}
+              {formatValue(line)}
             </Text>
           </SpreadRow>
         ))}
-        {hiddenLineCount > 0 && (
-          <Text color="onPrimary">{t("timer.moreLines", { more: hiddenLineCount })}</Text>
-        )}
+        {moreText && <Text color="onPrimary">{moreText}</Text>}
       </View>
       <Icon name="chevron-forward" size={18} color="onPrimary" />
     </Touchable>

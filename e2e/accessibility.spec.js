@@ -1,0 +1,33 @@
+import { expect } from "@playwright/test";
+import axe from "axe-core";
+
+import { declareSceneTests } from "./scenes";
+import { createSampleBackup } from "./support/backups";
+
+const MIN_TARGET_SIZE = 48;
+
+async function listSeriousViolations() {
+  const { violations } = await window.axe.run({ resultTypes: ["violations"] });
+  return violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
+function listSmallTargets(minimumSize) {
+  const selector = "button, input, textarea, [role=tab], [role=radio], [role=switch]";
+  return [...document.querySelectorAll(selector)]
+    .filter(
+      ({ offsetWidth, offsetHeight }) =>
+        offsetWidth > 0 && Math.min(offsetWidth, offsetHeight) < minimumSize,
+    )
+    .map((element) => element.ariaLabel);
+}
+
+declareSceneTests({
+  createBackup: createSampleBackup,
+  async inspectState(page, name) {
+    if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
+    expect.soft(await page.evaluate(listSeriousViolations), name).toEqual([]);
+    expect.soft(await page.evaluate(listSmallTargets, MIN_TARGET_SIZE), name).toEqual([]);
+  },
+});
