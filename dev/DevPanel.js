@@ -1,14 +1,14 @@
 import dayjs from "dayjs";
 import { useEffect, useReducer } from "react";
 
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "../src/domain/time";
+import { createStore } from "../src/redux/store";
+import { restoreData } from "../src/redux/thunks/restore";
 import { clearDevState, updateDevState, useDevState } from "./devState";
 import LiveActivityView from "./LiveActivityView";
 import { createSampleData } from "./sampleData";
 import { services } from "./services";
 import { advanceClock, clock, setClockFrozen, simulateReturnToApp } from "./services/clock";
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "../src/domain/time";
-import { createStore } from "../src/redux/store";
-import { restoreData } from "../src/redux/thunks/restore";
 
 const CLOCK_STEPS = {
   "+1 min": MINUTE_MS,

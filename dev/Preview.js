@@ -3,9 +3,9 @@ import "./preview.css";
 import { useWindowDimensions } from "react-native";
 import { SafeAreaInsetsContext, SafeAreaProvider } from "react-native-safe-area-context";
 
+import App from "../src/App";
 import DevPanel from "./DevPanel";
 import { services } from "./services";
-import App from "../src/App";
 
 const MIN_PANEL_WINDOW_WIDTH = 760;
 const PHONE_FRAME_INSETS = { top: 36, right: 0, bottom: 20, left: 0 };

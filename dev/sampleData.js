@@ -1,13 +1,13 @@
 // Three months of a machinist's day shifts, up to a run that is running now.
 import dayjs from "dayjs";
 
-import { createRandom } from "./random";
 import { addDays, getLocalInstant, getMonday, listDates, toLocalDate } from "../src/domain/dates";
 import { calculateDisruptionAmount } from "../src/domain/disruptions";
 import { calculateTargetMs } from "../src/domain/money";
 import { calculateTotalValue, createLineDraft, createRun } from "../src/domain/runs";
 import { toFinished, toParked, toPaused, toRunning } from "../src/domain/runTransitions";
 import { HOUR_MS, MINUTE_MS } from "../src/domain/time";
+import { createRandom } from "./random";
 
 const TARGET_WAGE = 28;
 const DISRUPTION_RATE = 24;

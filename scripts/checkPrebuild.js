@@ -6,8 +6,8 @@ const path = require("node:path");
 
 const { AndroidConfig, IOSConfig, XML } = require("expo/config-plugins");
 
-const { PROJECT_ROOT, createTemporaryDirectory, runExpoBinary } = require("./expoProcess");
 const appConfig = require("../app.config");
+const { PROJECT_ROOT, createTemporaryDirectory, runExpoBinary } = require("./expoProcess");
 
 const PREBUILD_INPUTS = ["app.config.js", "package.json", "assets", "modules", "plugins"];
 const WIDGET_TARGET_NAME = "ExpoWidgetsTarget";

@@ -1,9 +1,9 @@
 // A scene walks through part of the app and calls `capture(name)` at each screen, sheet and state.
+import { test } from "../support/test";
 import * as freshInstallScenes from "./freshInstall";
 import * as periodScenes from "./periods";
 import * as settingsScenes from "./settings";
 import * as workScenes from "./work";
-import { test } from "../support/test";
 
 const ANIMATION_SETTLE_MS = 450;
 const SCENES = { ...freshInstallScenes, ...workScenes, ...periodScenes, ...settingsScenes };

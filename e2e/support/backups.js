@@ -1,8 +1,8 @@
-import { NOW } from "./test";
 import { createSampleData } from "../../dev/sampleData";
 import { serializeBackup } from "../../src/domain/backup/serializeBackup";
 import { multiplyAmount } from "../../src/domain/money";
 import { withLines } from "../../src/domain/runEdits";
+import { NOW } from "./test";
 
 // Brings a period's earnings to about 10,000,000.
 const AMOUNT_FACTOR = 4000;

@@ -1,7 +1,7 @@
+import { parseTime } from "../../test/support/builders";
 import { getDayOfInstant, getPeriodOfDate } from "./calendar";
 import { createSnapshot } from "./snapshots";
 import { HOUR_MS } from "./time";
-import { parseTime } from "../../test/support/builders";
 
 const calendar = { periodAnchor: "2027-01-04", dayStartHour: 0, closedPeriods: [] };
 

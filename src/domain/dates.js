@@ -3,6 +3,8 @@ import dayjs from "dayjs";
 
 import { DAY_MS } from "./time";
 
+const FIRST_28_DAYS_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|1\d|2[0-8])$/;
+
 export const toUtcDate = (instant) => new Date(instant).toISOString().slice(0, 10);
 
 export const toLocalDate = (instant) => dayjs(instant).format("YYYY-MM-DD");
@@ -19,6 +21,8 @@ export const listDates = (firstDate, lastDate) =>
   );
 
 export function isValidDate(text) {
+  // A restore checks a date for every instant, and most need no calendar.
+  if (FIRST_28_DAYS_PATTERN.test(text)) return true;
   const instant = Date.parse(text);
   return !Number.isNaN(instant) && toUtcDate(instant) === text;
 }
@@ -26,7 +30,10 @@ export function isValidDate(text) {
 export const getMonday = (date) => addDays(date, -((dayjs(date).day() + 6) % 7));
 
 /** Returns the instant of the whole `hour` on `date` in the device's time zone. */
-export const getLocalInstant = (date, hour) => dayjs(date).hour(hour).valueOf();
+export function getLocalInstant(date, hour) {
+  const [year, month, day] = date.split("-").map(Number);
+  return new Date(year, month - 1, day, hour).getTime();
+}
 
 /** Returns the date of the work day that contains `instant`. */
 export function getWorkDate(instant, dayStartHour) {

@@ -12,6 +12,17 @@ export const EMPTY_DAY_TOTALS = {
   disruptionMinutes: 0,
 };
 
+function addSegmentTime(days, segment, { now, isUnfinished }) {
+  const end = segment.end ?? now;
+  const firstIndex = days.findIndex((day) => day.endsAt > segment.start);
+  for (let dayIndex = firstIndex; days[dayIndex]?.startsAt < end; dayIndex += 1) {
+    const day = days[dayIndex];
+    const shareMs = calculateSegmentMs(segment, now, day);
+    day.loggedMs += shareMs;
+    if (isUnfinished) day.unfinishedLoggedMs += shareMs;
+  }
+}
+
 /**
  * Adds `runs` to a copy of `dayTotals`. A segment's time goes to the days that it covers. A
  * finished run's value and whole time go to the day of its `finishedAt`.
@@ -21,14 +32,9 @@ export function addRunsToDayTotals(dayTotals, runs, now) {
   const valuesByDay = days.map((day) => [day.finishedValue]);
 
   for (const run of runs) {
-    for (const segment of run.segments) {
-      for (const day of days) {
-        const shareMs = calculateSegmentMs(segment, now, day);
-        day.loggedMs += shareMs;
-        if (!isFinished(run)) day.unfinishedLoggedMs += shareMs;
-      }
-    }
-    if (!isFinished(run)) continue;
+    const isUnfinished = !isFinished(run);
+    for (const segment of run.segments) addSegmentTime(days, segment, { now, isUnfinished });
+    if (isUnfinished) continue;
     const dayIndex = days.findIndex((day) => containsInstant(day, run.finishedAt));
     if (dayIndex === -1) continue;
     days[dayIndex].finishedLoggedMs += calculateLoggedMs(run, now);

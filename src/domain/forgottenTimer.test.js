@@ -1,5 +1,5 @@
-import { isTimerForgotten, proposeStopTime, validateStopTime } from "./forgottenTimer";
 import { buildRun, buildRunningRun, parseTime } from "../../test/support/builders";
+import { isTimerForgotten, proposeStopTime, validateStopTime } from "./forgottenTimer";
 
 const NEXT_DAY = parseTime("2027-01-06 07:00");
 const resumedRun = buildRun({ state: "running", times: [["01:00", "06:00"], ["07:00"]] });

@@ -1,6 +1,6 @@
 import { sumBy } from "./collections";
-import { calculateHourlyWage, sumAmounts } from "./money";
-import { calculateLineValue, calculateLoggedMs, isFinished } from "./runs";
+import { calculateHourlyWage, multiplyAmount, sumAmounts } from "./money";
+import { calculateLoggedMs, isFinished } from "./runs";
 import { containsInstant, DAY_MS } from "./time";
 
 const STATS_DAY_COUNT = 12 * 7;
@@ -11,34 +11,42 @@ export const getJobStatsRange = (today) => ({
 });
 
 /** Shares the run's logged time among its lines in proportion to their value. */
-function listLineShares(run) {
-  const loggedMs = calculateLoggedMs(run, run.finishedAt);
-  return run.lines.map((line) => {
-    const value = calculateLineValue(line);
-    const shareMs = run.totalValue > 0 ? (loggedMs * value) / run.totalValue : 0;
-    return { jobId: line.jobId, rounds: line.rounds, value, shareMs };
-  });
+function addRunShares(totalsByJobId, run) {
+  const msPerValue =
+    run.totalValue > 0 ? calculateLoggedMs(run, run.finishedAt) / run.totalValue : 0;
+  for (const { jobId, valuePerRoundSnapshot: valuePerRound, rounds } of run.lines) {
+    const totals = totalsByJobId.get(jobId) ?? { loggedMs: 0, roundsByValue: new Map() };
+    totals.loggedMs += msPerValue * valuePerRound * rounds;
+    // Counting rounds per value leaves one decimal multiplication per job instead of one per line.
+    totals.roundsByValue.set(
+      valuePerRound,
+      (totals.roundsByValue.get(valuePerRound) ?? 0) + rounds,
+    );
+    totalsByJobId.set(jobId, totals);
+  }
 }
 
-function summarizeShares(shares) {
-  const roundCount = sumBy(shares, (share) => share.rounds);
-  const loggedMs = Math.round(sumBy(shares, (share) => share.shareMs));
+function summarizeTotals({ loggedMs, roundsByValue }) {
+  const entries = [...roundsByValue];
+  const roundCount = sumBy(entries, ([, rounds]) => rounds);
+  const value = sumAmounts(
+    entries.map(([valuePerRound, rounds]) => multiplyAmount(valuePerRound, rounds)),
+  );
   return {
     roundCount,
-    averageRoundMs: loggedMs / Math.max(roundCount, 1),
-    hourlyWage: calculateHourlyWage(sumAmounts(shares.map((share) => share.value)), loggedMs),
+    averageRoundMs: Math.round(loggedMs / Math.max(roundCount, 1)),
+    hourlyWage: calculateHourlyWage(value, Math.round(loggedMs)),
   };
 }
 
-/** Maps each job id to `{ roundCount, averageRoundMs, hourlyWage }` over the runs finished in `range`. */
-export function calculateJobStats(runs, range) {
-  const sharesByJobId = new Map();
-  const finishedRuns = runs.filter(
-    (run) => isFinished(run) && containsInstant(range, run.finishedAt),
-  );
-  for (const share of finishedRuns.flatMap(listLineShares)) {
-    if (!sharesByJobId.has(share.jobId)) sharesByJobId.set(share.jobId, []);
-    sharesByJobId.get(share.jobId).push(share);
+/**
+ * Returns `getJobStats(jobId)`, which gives `{ roundCount, averageRoundMs, hourlyWage }` over the
+ * runs finished in `range`, or null for a job without any.
+ */
+export function collectJobStats(runs, range) {
+  const totalsByJobId = new Map();
+  for (const run of runs) {
+    if (isFinished(run) && containsInstant(range, run.finishedAt)) addRunShares(totalsByJobId, run);
   }
-  return new Map([...sharesByJobId].map(([jobId, shares]) => [jobId, summarizeShares(shares)]));
+  return (jobId) => (totalsByJobId.has(jobId) ? summarizeTotals(totalsByJobId.get(jobId)) : null);
 }

@@ -3,8 +3,11 @@ import { Big } from "big.js";
 
 import { HOUR_MS } from "./time";
 
-export const sumAmounts = (amounts) =>
-  amounts.reduce((total, amount) => total.plus(amount), new Big(0)).toNumber();
+export function sumAmounts(amounts) {
+  const terms = amounts.filter((amount) => amount !== 0);
+  if (terms.length <= 1) return terms[0] ?? 0;
+  return terms.reduce((total, amount) => total.plus(amount), new Big(0)).toNumber();
+}
 
 export const multiplyAmount = (amount, factor) => new Big(amount).times(factor).toNumber();
 
@@ -12,7 +15,9 @@ export const multiplyAmount = (amount, factor) => new Big(amount).times(factor).
 export const roundAmount = (amount) => new Big(amount).round(2).toNumber();
 
 const scaleAmount = (amount, numerator, denominator) =>
-  new Big(amount).times(numerator).div(denominator).toNumber();
+  amount === 0 || numerator === 0
+    ? 0
+    : new Big(amount).times(numerator).div(denominator).toNumber();
 
 export const calculateHourlyAmount = (hourlyRate, durationMs) =>
   scaleAmount(hourlyRate, durationMs, HOUR_MS);

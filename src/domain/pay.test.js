@@ -1,7 +1,3 @@
-import { getPeriodOfInstant } from "./calendar";
-import { calculateDayTotals } from "./dayTotals";
-import { calculatePeriodSummary, getPayTerms } from "./pay";
-import { HOUR_MS } from "./time";
 import {
   buildComponent,
   buildData,
@@ -10,6 +6,10 @@ import {
   buildRunningRun,
   parseTime,
 } from "../../test/support/builders";
+import { getPeriodOfInstant } from "./calendar";
+import { calculateDayTotals } from "./dayTotals";
+import { calculatePeriodSummary, getPayTerms } from "./pay";
+import { HOUR_MS } from "./time";
 
 function summarize(collections, time = "12:00") {
   const data = buildData(collections);

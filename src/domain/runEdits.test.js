@@ -1,5 +1,5 @@
-import { resolveFinishTime, withSegment } from "./runEdits";
 import { buildQueuedRun, buildRun, buildSegment, parseTime } from "../../test/support/builders";
+import { resolveFinishTime, withSegment } from "./runEdits";
 
 test.each([
   ["equal to the last end follows it back", "10:00", "09:00", "09:00"],

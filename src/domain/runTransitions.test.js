@@ -1,3 +1,4 @@
+import { buildQueuedRun, buildRun, buildRunningRun, parseTime } from "../../test/support/builders";
 import { findActiveRun } from "./runs";
 import {
   toCancelled,
@@ -7,7 +8,6 @@ import {
   toReopened,
   toRunning,
 } from "./runTransitions";
-import { buildQueuedRun, buildRun, buildRunningRun, parseTime } from "../../test/support/builders";
 
 const TRANSITIONS = { toRunning, toPaused, toParked, toFinished, toCancelled, toReopened };
 

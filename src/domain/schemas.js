@@ -1,5 +1,5 @@
-// Record shapes shared by device storage and backups. The two differ in how they write an instant,
-// so the factories take the schema of one. Form limits do not apply here.
+// The records as a backup holds them. Parsing turns each instant into epoch milliseconds. Form
+// limits do not apply here.
 import * as v from "valibot";
 
 import { isValidDate } from "./dates";
@@ -7,14 +7,22 @@ import { MAX_DAY_START_HOUR } from "./limits";
 import { PAY_COMPONENT_TYPES } from "./pay";
 
 // The lower bound admits a device whose clock was reset to the epoch.
-export const MIN_DATE = "1969-01-01";
-export const MAX_DATE = "2199-12-31";
+const MIN_DATE = "1969-01-01";
+const MAX_DATE = "2199-12-31";
 
 // These bounds keep every product and quotient of stored numbers finite.
 const MAX_MAGNITUDE = 1e18;
 const MIN_WAGE = 1e-6;
 
-const Id = v.pipe(v.string(), v.nonEmpty());
+const ISO_INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
+
+const isSupportedDate = (date) => date >= MIN_DATE && date <= MAX_DATE && isValidDate(date);
+
+/** Returns NaN unless `text` is a real instant. `Date.parse` alone would accept February 30. */
+const parseInstant = (text) =>
+  ISO_INSTANT_PATTERN.test(text) && isSupportedDate(text.slice(0, 10)) ? Date.parse(text) : NaN;
+
+const Id = v.string();
 const Note = v.nullish(v.string(), null);
 const Decimal = v.custom(
   (value) => typeof value === "number" && Math.abs(value) <= MAX_MAGNITUDE,
@@ -22,12 +30,21 @@ const Decimal = v.custom(
 );
 const Wage = v.nullable(v.pipe(Decimal, v.minValue(MIN_WAGE)));
 
-export const Count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+const Count = v.custom(
+  (value) => Number.isSafeInteger(value) && value >= 0,
+  "Expected a whole number from 0",
+);
 
-export const CalendarDate = v.pipe(
+export const Instant = v.pipe(
+  v.string(),
+  v.transform(parseInstant),
+  v.number("Expected a real ISO 8601 instant with a time zone"),
+);
+
+const CalendarDate = v.pipe(
   v.string(),
   v.check(
-    (date) => date >= MIN_DATE && date <= MAX_DATE && isValidDate(date),
+    isSupportedDate,
     (issue) => `Expected a real date from ${MIN_DATE} to ${MAX_DATE}, received ${issue.received}`,
   ),
 );
@@ -59,7 +76,7 @@ export const Disruption = v.object({
   hourlyRate: v.optional(Decimal),
 });
 
-export const SnapshotDay = v.object({
+const SnapshotDay = v.object({
   date: v.string(),
   startsAt: v.optional(Decimal),
   earned: Decimal,
@@ -71,30 +88,24 @@ export const SnapshotDay = v.object({
   disruptionMinutes: Count,
 });
 
-export const runLineFields = {
-  id: Id,
-  jobId: Id,
-  jobNameSnapshot: v.string(),
-  valuePerRoundSnapshot: Decimal,
-  rounds: Count,
-};
+const SnapshotDays = v.pipe(v.string(), v.parseJson(), v.array(SnapshotDay));
 
-export const createSegmentFields = (Instant) => ({
+export const ClosedPeriod = v.object({
   id: Id,
-  start: Instant,
-  end: v.nullish(Instant, null),
+  start: CalendarDate,
+  end: CalendarDate,
+  startsAt: v.optional(Instant),
+  endsAt: v.optional(Instant),
+  earned: Decimal,
+  loggedMinutes: Count,
+  targetWage: Wage,
+  balanceMinutes: Decimal,
+  dailyJson: v.custom((text) => v.is(SnapshotDays, text), "Expected a JSON array of day totals"),
+  payComponents: v.optional(v.array(PayComponent)),
+  paidAmount: v.optional(Decimal),
 });
 
-export const createRunFields = (Instant) => ({
-  id: Id,
-  state: v.picklist(["queued", "running", "paused", "parked", "finished", "cancelled"]),
-  createdAt: Instant,
-  finishedAt: v.nullish(Instant, null),
-  totalValue: v.nullish(Decimal, null),
-  keptAt: v.optional(Instant),
-});
-
-export const createJobFields = (Instant) => ({
+export const Job = v.object({
   id: Id,
   name: v.string(),
   valuePerRound: Decimal,
@@ -103,17 +114,28 @@ export const createJobFields = (Instant) => ({
   createdAt: Instant,
 });
 
-export const createSnapshotFields = (Instant) => ({
+export const Run = v.object({
   id: Id,
-  start: CalendarDate,
-  end: CalendarDate,
-  startsAt: Instant,
-  endsAt: Instant,
-  earned: Decimal,
-  loggedMinutes: Count,
-  targetWage: Wage,
-  balanceMinutes: Decimal,
-  dailyJson: v.string(),
-  payComponents: v.array(PayComponent),
-  paidAmount: v.optional(Decimal),
+  state: v.picklist(["queued", "running", "paused", "parked", "finished", "cancelled"]),
+  createdAt: Instant,
+  finishedAt: v.nullish(Instant, null),
+  totalValue: v.nullish(Decimal, null),
+  keptAt: v.optional(Instant),
+});
+
+export const RunLine = v.object({
+  id: Id,
+  runId: Id,
+  jobId: Id,
+  jobNameSnapshot: v.string(),
+  valuePerRoundSnapshot: Decimal,
+  rounds: Count,
+  order: Count,
+});
+
+export const Segment = v.object({
+  id: Id,
+  runId: Id,
+  start: Instant,
+  end: v.nullish(Instant, null),
 });

@@ -1,6 +1,6 @@
+import { buildRun, buildRunningRun, buildSegment, parseTime } from "../../test/support/builders";
 import { proposeSegment, resolveSegmentEdit } from "./segmentEdits";
 import { HOUR_MS } from "./time";
-import { buildRun, buildRunningRun, buildSegment, parseTime } from "../../test/support/builders";
 
 const resolveNewSegment = (start, end, options) =>
   resolveSegmentEdit({

@@ -1,5 +1,5 @@
-import { MINUS_SIGN, NO_VALUE } from "./numberFormat";
 import { roundToMinutes, SECOND_MS } from "../domain/time";
+import { MINUS_SIGN, NO_VALUE } from "./numberFormat";
 
 const padTwoDigits = (value) => String(value).padStart(2, "0");
 

@@ -1,8 +1,8 @@
 // Schemas that turn a field's text into a value, or fail with a translated message.
 import * as v from "valibot";
 
-import { parseAmount } from "./parseAmount";
 import { MAX_AMOUNT_DECIMALS, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from "../domain/limits";
+import { parseAmount } from "./parseAmount";
 
 /** `parseText` returns `{ value }` or `{ message }`. */
 const createTextParser = (parseText) =>

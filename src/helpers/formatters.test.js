@@ -1,7 +1,7 @@
-import { formatBalance, formatDuration, formatTimer } from "./durationFormat";
-import { createFormatters } from "./formatters";
 import { ENGLISH_LOCALE, SWEDISH_LOCALE } from "../../test/fakes/services";
 import { multiplyAmount } from "../domain/money";
+import { formatBalance, formatDuration, formatTimer } from "./durationFormat";
+import { createFormatters } from "./formatters";
 
 const english = createFormatters(ENGLISH_LOCALE, "$");
 const swedish = createFormatters(SWEDISH_LOCALE, "kr");

@@ -1,8 +1,8 @@
 import * as fc from "fast-check";
 
+import { ENGLISH_LOCALE, SWEDISH_LOCALE } from "../../test/fakes/services";
 import { createNumberFormatters } from "./numberFormat";
 import { parseAmount } from "./parseAmount";
-import { ENGLISH_LOCALE, SWEDISH_LOCALE } from "../../test/fakes/services";
 
 describe.each([".", ","])("where the device's decimal separator is %s", (decimalSeparator) => {
   test.each([

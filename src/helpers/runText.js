@@ -1,5 +1,5 @@
-import { formatDuration, getBalanceSign } from "./durationFormat";
 import { DAY_MS } from "../domain/time";
+import { formatDuration, getBalanceSign } from "./durationFormat";
 
 // The no-break space keeps the count on the line of its sign.
 export const formatLineTitle = (line) => `${line.jobNameSnapshot} ×\u00A0${line.rounds}`;

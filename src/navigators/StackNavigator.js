@@ -1,7 +1,6 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useReducedMotion } from "react-native-reanimated";
 
-import TabNavigator from "./TabNavigator";
 import AddRunScreen from "../screens/AddRunScreen";
 import BackupScreen from "../screens/BackupScreen";
 import CurrencyScreen from "../screens/CurrencyScreen";
@@ -20,6 +19,7 @@ import RecoveryScreen from "../screens/RecoveryScreen";
 import RunDetailScreen from "../screens/RunDetailScreen";
 import SetupScreen from "../screens/SetupScreen";
 import TargetWageScreen from "../screens/TargetWageScreen";
+import TabNavigator from "./TabNavigator";
 
 const Stack = createNativeStackNavigator();
 

@@ -1,10 +1,10 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
-import TabBar from "./TabBar";
 import JobsScreen from "../screens/JobsScreen";
 import PeriodScreen from "../screens/PeriodScreen";
 import SettingsScreen from "../screens/SettingsScreen";
 import TodayScreen from "../screens/TodayScreen";
+import TabBar from "./TabBar";
 
 const Tabs = createBottomTabNavigator();
 

@@ -1,8 +1,8 @@
 // One contract for the storage module and its fake.
 import { clearAllMockStorages } from "@react-native-async-storage/async-storage/jest";
 
-import { createStorage } from "./storage";
 import { createFakeStorage } from "../../test/fakes/storage";
+import { createStorage } from "./storage";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest"),

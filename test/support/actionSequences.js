@@ -1,8 +1,6 @@
 // Random sequences of what a user, the clock and travel can do to the real store.
 import * as fc from "fast-check";
 
-import { buildComponent, buildDisruption, HOUSING } from "./builders";
-import { launchStore, setUpStore } from "./store";
 import { addDays } from "../../src/domain/dates";
 import { resolveFinishTime } from "../../src/domain/runEdits";
 import { createLineDraft } from "../../src/domain/runs";
@@ -18,6 +16,8 @@ import { savePayComponent } from "../../src/redux/thunks/payComponents";
 import * as edits from "../../src/redux/thunks/runEdits";
 import { changeDayStartHour, changeSettings } from "../../src/redux/thunks/settings";
 import * as timer from "../../src/redux/thunks/timer";
+import { buildComponent, buildDisruption, HOUSING } from "./builders";
+import { launchStore, setUpStore } from "./store";
 
 const TIME_ZONES = ["Europe/Stockholm", "America/Santiago", "Asia/Kathmandu", "Pacific/Auckland"];
 

@@ -1,9 +1,9 @@
 import { act, render, screen } from "@testing-library/react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
+import App from "../../src/App";
 import { parseTime } from "./builders";
 import { prepareDevice, readStoredData } from "./store";
-import App from "../../src/App";
 
 // Longer than a sheet's animation and the double-tap interval.
 const SETTLE_MS = 350;

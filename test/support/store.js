@@ -1,4 +1,3 @@
-import { buildData, parseTime } from "./builders";
 import { parseBackup } from "../../src/domain/backup/parseBackup";
 import {
   readAllData,
@@ -11,6 +10,7 @@ import { createStore } from "../../src/redux/store";
 import { exportBackup } from "../../src/redux/thunks/backup";
 import { flushWrites, launchApp } from "../../src/redux/thunks/lifecycle";
 import { createFakeServices } from "../fakes/services";
+import { buildData, parseTime } from "./builders";
 
 /** Sets the clock to `now`, and resolves services whose storage holds `buildData(data)`. */
 export async function prepareDevice({

@@ -1,7 +1,7 @@
 import { G, Line } from "react-native-svg";
 
-import ChartLabel from "./ChartLabel";
 import { useColors } from "../../theme";
+import ChartLabel from "./ChartLabel";
 
 const LABEL_GAP = 5;
 

@@ -1,12 +1,12 @@
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
+import { spacing } from "../../theme";
+import useLayoutSize from "../hooks/useLayoutSize";
 import Footer from "./Footer";
 import Screen from "./Screen";
 import ScreenList from "./ScreenList";
 import StackHeader from "./StackHeader";
 import useScrollProps from "./useScrollProps";
-import { spacing } from "../../theme";
-import useLayoutSize from "../hooks/useLayoutSize";
 
 /**
  * A screen whose focused field, with its message, and `footer` stay above the keyboard. It shows

@@ -1,8 +1,8 @@
 import { createContext, useCallback, useContext, useRef } from "react";
 import { ScrollView } from "react-native";
 
-import useScrollProps from "./useScrollProps";
 import { spacing } from "../../theme";
+import useScrollProps from "./useScrollProps";
 
 const ScrollToViewContext = createContext(null);
 

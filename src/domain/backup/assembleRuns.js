@@ -16,9 +16,17 @@ function validateRunState(run, runIndex) {
   }
 }
 
+const toRunLine = ({ id, jobId, jobNameSnapshot, valuePerRoundSnapshot, rounds }) => ({
+  id,
+  jobId,
+  jobNameSnapshot,
+  valuePerRoundSnapshot,
+  rounds,
+});
+
 function normalizeRun(run) {
   const isCancelled = run.state === "cancelled";
-  const lines = sortBy(run.lines, (line) => line.order).map(({ runId, order, ...line }) => line);
+  const lines = sortBy(run.lines, (line) => line.order).map(toRunLine);
   return {
     ...run,
     finishedAt: isFinished(run) ? run.finishedAt : null,

@@ -1,8 +1,8 @@
 import { isAnyOf } from "@reduxjs/toolkit";
 
 import { dataLoaded } from "../actions";
-import { COLLECTION_KEYS, toRunDayKey } from "./storageFormat";
 import { endedRunsLoaded } from "../slices/endedRuns";
+import { COLLECTION_KEYS, toRunDayKey } from "./storageFormat";
 
 const isLoadAction = isAnyOf(dataLoaded, endedRunsLoaded);
 

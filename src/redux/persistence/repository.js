@@ -1,6 +1,7 @@
 // Validated reads, and the write that replaces everything.
 import * as v from "valibot";
 
+import { splitIntoBatches } from "../../domain/collections";
 import {
   COLLECTION_KEYS,
   COLLECTION_SCHEMAS,
@@ -13,7 +14,6 @@ import {
 } from "./storageFormat";
 import StoredDataError from "./StoredDataError";
 import { readTexts, serializeEntries } from "./valueParts";
-import { splitIntoBatches } from "../../domain/collections";
 
 const KEYS_PER_BATCH = 100;
 

@@ -1,52 +1,60 @@
 // Storage schema 1: the keys, and the shape of the JSON value under each.
 import * as v from "valibot";
 
-import { getStorageDate, updateJobUsage, updateLongRuns } from "./runIndex";
 import { isEnded } from "../../domain/runs";
-import {
-  CalendarDate,
-  Count,
-  createJobFields,
-  createRunFields,
-  createSegmentFields,
-  createSnapshotFields,
-  Disruption,
-  PayComponent,
-  runLineFields,
-  Settings,
-} from "../../domain/schemas";
+import { Settings } from "../../domain/schemas";
+import { getStorageDate, updateJobUsage, updateLongRuns } from "./runIndex";
 
 export const SCHEMA_VERSION = 1;
 export const SCHEMA_VERSION_KEY = "schemaVersion";
 
 const RUN_DAY_KEY_PATTERN = /^runs\/(\d{4}-\d\d-\d\d)$/;
 
-const Instant = v.number();
+/**
+ * An array of records with the `typeof` in `fieldTypes`. Records were validated on their way in, and
+ * a full schema pass at launch would cost more than parsing them.
+ */
+function createListSchema(fieldTypes) {
+  const fields = Object.entries(fieldTypes);
+  const isValidList = (list) =>
+    Array.isArray(list) &&
+    fields.every(([name, type]) => list.every((record) => typeof record?.[name] === type));
+  return v.custom(isValidList, `Expected an array of ${JSON.stringify(fieldTypes)}`);
+}
 
-export const StoredRuns = v.array(
-  v.object({
-    ...createRunFields(Instant),
-    lines: v.array(v.object(runLineFields)),
-    segments: v.array(v.object(createSegmentFields(Instant))),
-  }),
-);
+export const StoredRuns = createListSchema({
+  id: "string",
+  state: "string",
+  createdAt: "number",
+  lines: "object",
+  segments: "object",
+});
 
 /** Each collection is stored under the name of its Redux slice. */
 export const COLLECTION_SCHEMAS = {
   settings: Settings,
-  jobs: v.array(v.object(createJobFields(Instant))),
+  jobs: createListSchema({ id: "string", name: "string", valuePerRound: "number" }),
   runs: StoredRuns,
-  payComponents: v.array(PayComponent),
-  disruptions: v.array(Disruption),
-  closedPeriods: v.array(v.object(createSnapshotFields(Instant))),
-  jobUsage: v.array(v.tuple([v.string(), Count])),
-  longRuns: v.array(
-    v.object({ id: v.string(), date: CalendarDate, startsAt: Instant, endsAt: Instant }),
-  ),
+  payComponents: createListSchema({ id: "string", type: "string", amount: "number" }),
+  disruptions: createListSchema({
+    id: "string",
+    date: "string",
+    minutes: "number",
+    amount: "number",
+  }),
+  closedPeriods: createListSchema({
+    start: "string",
+    end: "string",
+    startsAt: "number",
+    endsAt: "number",
+    dailyJson: "string",
+  }),
+  jobUsage: createListSchema(["string", "number"]),
+  longRuns: createListSchema({ date: "string", startsAt: "number", endsAt: "number" }),
   backupStatus: v.object({
-    lastBackupAt: v.nullable(Instant),
-    oldestUnbackedDate: v.nullable(CalendarDate),
-    safetyCopy: v.nullable(v.object({ id: v.string(), createdAt: Instant })),
+    lastBackupAt: v.nullable(v.number()),
+    oldestUnbackedDate: v.nullable(v.string()),
+    safetyCopy: v.nullable(v.object({ id: v.string(), createdAt: v.number() })),
   }),
 };
 

@@ -1,5 +1,5 @@
-import { readTexts, serializeEntries } from "./valueParts";
 import { createFakeStorage } from "../../../test/fakes/storage";
+import { readTexts, serializeEntries } from "./valueParts";
 
 const toUtf8AndBack = (texts) =>
   Object.fromEntries(

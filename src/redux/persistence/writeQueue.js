@@ -1,5 +1,5 @@
-import { serializeEntries } from "./valueParts";
 import { createSerialQueue } from "../../helpers/serialQueue";
+import { serializeEntries } from "./valueParts";
 
 /**
  * Writes changed keys one transaction at a time. Entries added in the same tick share a

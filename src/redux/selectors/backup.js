@@ -1,5 +1,5 @@
-import { selectBackupStatus, selectToday } from "./state";
 import { countDaysBetween } from "../../domain/dates";
+import { selectBackupStatus, selectToday } from "./state";
 
 const REMINDER_DAY_COUNT = 30;
 

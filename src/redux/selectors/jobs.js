@@ -1,9 +1,9 @@
 import { createSelector } from "@reduxjs/toolkit";
 
+import { findById } from "../../domain/collections";
+import { collectJobStats, getJobStatsRange } from "../../domain/jobStats";
 import { selectEndedRunsNear } from "./runs";
 import { selectToday } from "./state";
-import { findById } from "../../domain/collections";
-import { calculateJobStats, getJobStatsRange } from "../../domain/jobStats";
 
 export const selectJob = (state, jobId) => findById(state.jobs, jobId);
 
@@ -14,7 +14,7 @@ export const selectIsJobUsed = (state, jobId) =>
 
 export const selectJobStatsRange = createSelector([selectToday], getJobStatsRange);
 
-export const selectJobStats = createSelector(
+export const selectJobStatsGetter = createSelector(
   [(state) => selectEndedRunsNear(state, selectJobStatsRange(state)), selectJobStatsRange],
-  calculateJobStats,
+  collectJobStats,
 );

@@ -1,5 +1,10 @@
 import { createSelector, lruMemoize, weakMapMemoize } from "@reduxjs/toolkit";
 
+import { getPeriodOfDate, getPeriodOfInstant } from "../../domain/calendar";
+import { addRunsToDayTotals, calculateDayTotals } from "../../domain/dayTotals";
+import { calculatePeriodSummary, getPayTerms } from "../../domain/pay";
+import { isFinished } from "../../domain/runs";
+import { calculateSnapshotFigures, hasElapsed, summarizeSnapshot } from "../../domain/snapshots";
 import { selectEndedRunsNear } from "./runs";
 import {
   selectClosedPeriods,
@@ -10,11 +15,6 @@ import {
   selectToday,
   selectUnfinishedRuns,
 } from "./state";
-import { getPeriodOfDate, getPeriodOfInstant } from "../../domain/calendar";
-import { addRunsToDayTotals, calculateDayTotals } from "../../domain/dayTotals";
-import { calculatePeriodSummary, getPayTerms } from "../../domain/pay";
-import { isFinished } from "../../domain/runs";
-import { calculateSnapshotFigures, hasElapsed, summarizeSnapshot } from "../../domain/snapshots";
 
 const getSnapshotSummary = weakMapMemoize(summarizeSnapshot);
 

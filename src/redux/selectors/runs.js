@@ -1,5 +1,10 @@
 import { createSelector } from "@reduxjs/toolkit";
 
+import { findById } from "../../domain/collections";
+import { listRecentRunLists } from "../../domain/recentRunLists";
+import { findActiveRun, isRunning } from "../../domain/runs";
+import { containsInstant } from "../../domain/time";
+import { listStorageDates } from "../persistence/runIndex";
 import {
   selectDisruptions,
   selectEndedRuns,
@@ -8,11 +13,6 @@ import {
   selectToday,
   selectUnfinishedRuns,
 } from "./state";
-import { findById } from "../../domain/collections";
-import { listRecentRunLists } from "../../domain/recentRunLists";
-import { findActiveRun, isRunning } from "../../domain/runs";
-import { containsInstant } from "../../domain/time";
-import { listStorageDates } from "../persistence/runIndex";
 
 export const selectActiveRun = createSelector([selectUnfinishedRuns], findActiveRun);
 

@@ -1,7 +1,7 @@
 import { original } from "@reduxjs/toolkit";
 
-import { createDataSlice } from "./createDataSlice";
 import { removeById } from "../../domain/collections";
+import { createDataSlice } from "./createDataSlice";
 
 function applyChange(disruptions, { before, after }) {
   const otherDisruptions = before ? removeById(disruptions, before.id) : disruptions;

@@ -1,9 +1,9 @@
 import { freeze, original } from "@reduxjs/toolkit";
 
-import { createDataSlice } from "./createDataSlice";
 import { removeById } from "../../domain/collections";
 import { isEnded } from "../../domain/runs";
 import { getStorageDate } from "../persistence/runIndex";
+import { createDataSlice } from "./createDataSlice";
 
 function withDayRuns(runsByDate, run, updateRuns) {
   if (!run || !isEnded(run)) return runsByDate;

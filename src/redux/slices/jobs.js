@@ -1,7 +1,7 @@
 import { original } from "@reduxjs/toolkit";
 
-import { createDataSlice } from "./createDataSlice";
 import { removeById, upsertById } from "../../domain/collections";
+import { createDataSlice } from "./createDataSlice";
 
 export const jobsSlice = createDataSlice({
   name: "jobs",

@@ -1,7 +1,7 @@
 import { freeze, original } from "@reduxjs/toolkit";
 
-import { createDataSlice } from "./createDataSlice";
 import { updateJobUsage, updateLongRuns } from "../persistence/runIndex";
+import { createDataSlice } from "./createDataSlice";
 
 const createIndexSlice = (name, updateIndex) =>
   createDataSlice({

@@ -1,8 +1,8 @@
 import { original } from "@reduxjs/toolkit";
 
-import { createDataSlice } from "./createDataSlice";
 import { removeById, upsertById } from "../../domain/collections";
 import { isEnded } from "../../domain/runs";
+import { createDataSlice } from "./createDataSlice";
 
 function applyChange(runs, { before, after }) {
   if (after && !isEnded(after)) return upsertById(runs, after);

@@ -1,7 +1,7 @@
-import { createCommand } from "./createCommand";
 import { serializeBackup } from "../../domain/backup/serializeBackup";
 import { readAllData } from "../persistence/repository";
 import { backupCreated } from "../slices/backupStatus";
+import { createCommand } from "./createCommand";
 
 /** Resolves `{ text, exportedAt }` with all history, including changes whose write has failed. */
 export const exportBackup = createCommand(async ({ getState, services, now }, reportProgress) => {

@@ -1,8 +1,8 @@
-import { commitCalendar } from "./commit";
-import { createCommand } from "./createCommand";
 import { upsertById } from "../../domain/collections";
 import { selectPeriod } from "../selectors/periods";
 import { closedPeriodsChanged } from "../slices/closedPeriods";
+import { commitCalendar } from "./commit";
+import { createCommand } from "./createCommand";
 
 /** Commits and recomputes `updateSnapshot(snapshot)` for the period that starts on `periodStart`. */
 export async function commitSnapshot(context, periodStart, updateSnapshot) {

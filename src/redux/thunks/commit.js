@@ -7,13 +7,13 @@ import { recordsChanged } from "../actions";
 import { readEndedRuns } from "../persistence/repository";
 import { getStorageDate, listStorageDates } from "../persistence/runIndex";
 import { rootReducer } from "../rootReducer";
-import { updateSnapshots } from "./updateSnapshots";
 import { selectCalendar } from "../selectors/periods";
 import { selectLoadedRecords } from "../selectors/runs";
 import { selectToday } from "../selectors/state";
 import { closedPeriodsChanged } from "../slices/closedPeriods";
 import { endedRunsLoaded } from "../slices/endedRuns";
 import { todayChanged } from "../slices/session";
+import { updateSnapshots } from "./updateSnapshots";
 
 /** Resolves the actions, none or one, that load those of `dates` that `state` lacks. */
 async function createLoadActions({ services }, state, dates) {
@@ -43,11 +43,15 @@ export async function commitRecords(context, { runChanges = [], disruptionChange
   const changes = { runChanges, disruptionChanges };
   const earliestDate = findEarliestDate(listAddedRecords(changes), selectCalendar(state));
   const recordAction = recordsChanged({ ...changes, earliestDate });
-  const snapshotActions = await createSnapshotActions(context, rootReducer(state, recordAction), {
-    todayDate: selectToday(state).date,
-    earliestDate,
-    staleSnapshots: listStaleSnapshots(state.closedPeriods, changes),
-  });
+  const staleSnapshots = listStaleSnapshots(state.closedPeriods, changes);
+  const todayDate = selectToday(state).date;
+  const isBackdated =
+    earliestDate !== null && earliestDate < (state.closedPeriods[0]?.start ?? todayDate);
+  const options = { todayDate, earliestDate, staleSnapshots };
+  const snapshotActions =
+    isBackdated || staleSnapshots.length > 0
+      ? await createSnapshotActions(context, rootReducer(state, recordAction), options)
+      : [];
   for (const action of [recordAction, ...snapshotActions]) context.dispatch(action);
 }
 

@@ -1,6 +1,6 @@
-import { commitCalendar } from "./commit";
 import { containsInstant } from "../../domain/time";
 import { selectLaunchStatus, selectToday } from "../selectors/state";
+import { commitCalendar } from "./commit";
 
 /**
  * Turns `execute(context, ...args)` into a thunk. Commands run one at a time, so the state cannot

@@ -1,10 +1,10 @@
-import { commitRecords } from "./commit";
-import { createCommand } from "./createCommand";
 import { findById } from "../../domain/collections";
 import { interruptOpenSegment } from "../../domain/runTransitions";
 import { MINUTE_MS } from "../../domain/time";
 import { selectRunningRun } from "../selectors/runs";
 import { selectDisruptions } from "../selectors/state";
+import { commitRecords } from "./commit";
+import { createCommand } from "./createCommand";
 
 /** With `wasTimerRunning`, the disruption's minutes come off the end of the open segment. */
 export const saveDisruption = createCommand((context, { disruption, wasTimerRunning }) => {

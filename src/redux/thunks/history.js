@@ -1,9 +1,9 @@
-import { loadRunDates } from "./commit";
-import { createCommand } from "./createCommand";
 import { splitIntoBatches } from "../../domain/collections";
 import { RECENT_RUN_LIST_COUNT } from "../../domain/recentRunLists";
 import { listStoredRunDates } from "../persistence/repository";
 import { selectRecentRunLists, selectRunsNear, selectStorageDates } from "../selectors/runs";
+import { loadRunDates } from "./commit";
+import { createCommand } from "./createCommand";
 
 // Bounds the search for a worker who has fewer distinct run lists than Today can show.
 const MAX_RECENT_DATE_COUNT = 30;

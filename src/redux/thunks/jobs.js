@@ -1,6 +1,6 @@
-import { createCommand } from "./createCommand";
 import { selectIsJobUsed, selectJob } from "../selectors/jobs";
 import { jobDeleted, jobSaved } from "../slices/jobs";
+import { createCommand } from "./createCommand";
 
 /** Creates the job with `fields.id`, or changes the given fields of it. */
 export const saveJob = createCommand(({ dispatch, getState, now }, fields) => {

@@ -1,11 +1,11 @@
 import { getMonday, toLocalDate } from "../../domain/dates";
 import { dataLoaded } from "../actions";
-import { commitCalendar } from "./commit";
-import { createCommand } from "./createCommand";
 import { listStoredRunDates, readCollections, readEndedRuns } from "../persistence/repository";
 import { listAllEntries, toDataSlices } from "../persistence/storageFormat";
 import { backupStatusSlice } from "../slices/backupStatus";
 import { launchFailed } from "../slices/session";
+import { commitCalendar } from "./commit";
+import { createCommand } from "./createCommand";
 
 function createInitialSlices({ now, services }) {
   const settings = {

@@ -1,10 +1,10 @@
 // With `periodStart`, these commands change the components of that one closed period.
-import { commitSnapshot } from "./closedPeriods";
-import { createCommand } from "./createCommand";
-import { commitPayTerms } from "./settings";
 import { removeById, upsertById } from "../../domain/collections";
 import { getPayTerms } from "../../domain/pay";
 import { payComponentsChanged } from "../slices/payComponents";
+import { commitSnapshot } from "./closedPeriods";
+import { createCommand } from "./createCommand";
+import { commitPayTerms } from "./settings";
 
 function commitComponents(context, periodStart, updateComponents) {
   if (periodStart) {

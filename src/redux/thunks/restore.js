@@ -1,8 +1,6 @@
 import { getDayOfInstant, getPeriodOfDate } from "../../domain/calendar";
 import { findEarliestDate } from "../../domain/closing";
 import { dataLoaded } from "../actions";
-import { createCommand } from "./createCommand";
-import { updateSnapshots } from "./updateSnapshots";
 import { readAllData, readCollections, replaceAllData } from "../persistence/repository";
 import { listStorageDates } from "../persistence/runIndex";
 import { copyStorage, openSafetyCopy, removeOtherSafetyCopies } from "../persistence/safetyCopy";
@@ -11,6 +9,8 @@ import StoredDataError from "../persistence/StoredDataError";
 import { selectCalendar } from "../selectors/periods";
 import { selectBackupStatus } from "../selectors/state";
 import { todayChanged } from "../slices/session";
+import { createCommand } from "./createCommand";
+import { updateSnapshots } from "./updateSnapshots";
 
 /** Closes the elapsed periods of `data`, and computes any snapshot that came without day totals. */
 function closeRestoredPeriods(data, slices, todayDate) {

@@ -1,6 +1,6 @@
-import { commitRecords } from "./commit";
 import { createRun } from "../../domain/runs";
 import { selectRun } from "../selectors/runs";
+import { commitRecords } from "./commit";
 
 export const createQueuedRun = ({ services: { createId }, now }, lines) =>
   createRun({ id: createId(), lines: lines.map((line) => ({ ...line, id: createId() })), now });

@@ -1,6 +1,3 @@
-import { commitRecords } from "./commit";
-import { createCommand } from "./createCommand";
-import { commitRun, createQueuedRun } from "./runChanges";
 import { findById } from "../../domain/collections";
 import { withLines, withoutSegment, withSegment } from "../../domain/runEdits";
 import { isFinished } from "../../domain/runs";
@@ -8,6 +5,9 @@ import { toFinished, toReinstated, toReopened } from "../../domain/runTransition
 import { findOverlappingSegment } from "../../domain/segmentEdits";
 import { selectRun } from "../selectors/runs";
 import { selectUnfinishedRuns } from "../selectors/state";
+import { commitRecords } from "./commit";
+import { createCommand } from "./createCommand";
+import { commitRun, createQueuedRun } from "./runChanges";
 
 /** Records work that was never timed as a run that finished at the end of `segment`. */
 export const addFinishedRun = createCommand((context, { lines, segment }) => {

@@ -1,5 +1,3 @@
-import { commitCalendar, loadRunDates } from "./commit";
-import { createCommand } from "./createCommand";
 import { withDayStartHour, withPeriodAnchor } from "../../domain/closing";
 import { getPayTerms } from "../../domain/pay";
 import { hasElapsed } from "../../domain/snapshots";
@@ -8,6 +6,8 @@ import { selectStorageDates } from "../selectors/runs";
 import { selectToday } from "../selectors/state";
 import { closedPeriodsChanged } from "../slices/closedPeriods";
 import { settingsChanged } from "../slices/settings";
+import { commitCalendar, loadRunDates } from "./commit";
+import { createCommand } from "./createCommand";
 
 /** Commits `action`, and gives `terms` to the snapshots that have not elapsed. */
 export function commitPayTerms(context, action, terms) {

@@ -1,6 +1,3 @@
-import { commitRecords } from "./commit";
-import { createCommand } from "./createCommand";
-import { commitRun, createQueuedRun } from "./runChanges";
 import { isRunning } from "../../domain/runs";
 import {
   toCancelled,
@@ -11,6 +8,9 @@ import {
   toRunning,
 } from "../../domain/runTransitions";
 import { selectRun, selectRunningRun } from "../selectors/runs";
+import { commitRecords } from "./commit";
+import { createCommand } from "./createCommand";
+import { commitRun, createQueuedRun } from "./runChanges";
 
 const HANDOVER_TRANSITIONS = { pause: toPaused, park: toParked };
 

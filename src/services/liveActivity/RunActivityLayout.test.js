@@ -3,9 +3,9 @@ import { runInNewContext } from "node:vm";
 import * as components from "@expo/ui/swift-ui";
 import * as modifiers from "@expo/ui/swift-ui/modifiers";
 
+import { liveActivityColors } from "../../theme/colors";
 import { HOUR_MS, overTargetState, pausedState, runningState } from "./__fixtures__/states";
 import { RunActivityLayout } from "./RunActivityLayout";
-import { liveActivityColors } from "../../theme/colors";
 
 const { Image, ProgressView, Text } = components;
 const DETAILED_SLOTS = ["banner", "bannerSmall", "expandedBottom"];

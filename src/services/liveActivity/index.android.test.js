@@ -1,8 +1,8 @@
 import { Platform } from "react-native";
 
+import { OngoingNotification } from "../../../modules/ongoing-notification";
 import { createLiveActivity } from ".";
 import { overTargetState, pausedState, runningState } from "./__fixtures__/states";
-import { OngoingNotification } from "../../../modules/ongoing-notification";
 
 jest.mock("../../../modules/ongoing-notification", () => ({ OngoingNotification: {} }));
 

@@ -1,8 +1,8 @@
 import { createLiveActivity as createActivityFactory } from "expo-widgets";
 
+import { liveActivityColors } from "../../theme/colors";
 import { TODAY_URL } from "./deepLink";
 import { RunActivityLayout } from "./RunActivityLayout";
-import { liveActivityColors } from "../../theme/colors";
 
 const ACTIVITY_NAME = "RunActivity";
 const DISABLED_ERROR_CODE = "ERR_LIVE_ACTIVITIES_NOT_SUPPORTED";

@@ -1,8 +1,8 @@
 import { createLiveActivity as createActivityFactory } from "expo-widgets";
 
+import { liveActivityColors } from "../../theme/colors";
 import { createLiveActivity } from ".";
 import { overTargetState, pausedState, runningState } from "./__fixtures__/states";
-import { liveActivityColors } from "../../theme/colors";
 
 jest.mock("expo-widgets", () => ({ createLiveActivity: jest.fn() }));
 

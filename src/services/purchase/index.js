@@ -1,8 +1,8 @@
 import Constants from "expo-constants";
 import { AppState, Platform } from "react-native";
 
-import { createRecoveryFlag } from "./recoveryFlag";
 import { StoreBilling } from "../../../modules/store-billing";
+import { createRecoveryFlag } from "./recoveryFlag";
 
 // The store keeps an unfinished transaction, so the next launch or foreground retries it.
 function logRetryableError(error) {

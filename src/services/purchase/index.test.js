@@ -1,9 +1,9 @@
 import { clearAllMockStorages } from "@react-native-async-storage/async-storage/jest";
 import { AppState, Platform } from "react-native";
 
-import { createPurchaseService } from ".";
 import appConfig from "../../../app.config";
 import { StoreBilling } from "../../../modules/store-billing";
+import { createPurchaseService } from ".";
 
 jest.mock("../../../modules/store-billing", () => ({ StoreBilling: {} }));
 jest.mock("expo-constants", () => ({ expoConfig: require("../../../app.config") }));

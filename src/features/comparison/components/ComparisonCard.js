@@ -2,7 +2,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import ComparisonChart, { MAX_LABELLED_BAR_COUNT } from "./ComparisonChart";
 import {
   Card,
   ChartLegend,
@@ -17,6 +16,7 @@ import { calculateMetricChange, measurePeriod } from "../../../domain/comparison
 import { MINUS_SIGN } from "../../../helpers/numberFormat";
 import { getSnapshotFigures } from "../../../redux/selectors/periods";
 import useMetricFormat from "../hooks/useMetricFormat";
+import ComparisonChart, { MAX_LABELLED_BAR_COUNT } from "./ComparisonChart";
 
 const RANGES = [
   { name: "recent", periodCount: MAX_LABELLED_BAR_COUNT },

@@ -1,10 +1,10 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import ClosedPeriodRow from "./ClosedPeriodRow";
-import ComparisonCard from "./ComparisonCard";
 import { Column, RowGroupItem, ScreenList, SegmentedControl } from "../../../components";
 import { METRIC_NAMES } from "../../../domain/comparison";
+import ClosedPeriodRow from "./ClosedPeriodRow";
+import ComparisonCard from "./ComparisonCard";
 
 function ChartHeader(props) {
   const { t } = useTranslation();

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 import * as v from "valibot";
 
-import JobStats from "./JobStats";
 import {
   AmountField,
   Button,
@@ -20,6 +19,7 @@ import { parseOrNull } from "../../../helpers/fieldSchemas";
 import { selectTargetWage } from "../../../redux/selectors/state";
 import { saveJob } from "../../../redux/thunks/jobs";
 import useJobActions from "../hooks/useJobActions";
+import JobStats from "./JobStats";
 
 function useTargetHint(valuePerRound) {
   const { t } = useTranslation();

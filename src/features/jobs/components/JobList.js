@@ -2,7 +2,6 @@ import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import JobRow from "./JobRow";
 import {
   ChoiceSheet,
   Column,
@@ -19,6 +18,7 @@ import { spacing } from "../../../theme";
 import { HistoryStatus } from "../../runs";
 import useJobSearch from "../hooks/useJobSearch";
 import useJobStats from "../hooks/useJobStats";
+import JobRow from "./JobRow";
 
 function SortButton({ isByWage, onChange }) {
   const { t } = useTranslation();
@@ -69,15 +69,15 @@ export default function JobList() {
   const [isArchived, setIsArchived] = useState(false);
   const [isByWage, setIsByWage] = useState(false);
   const { jobs, query, setQuery } = useJobSearch({ isArchived });
-  const { history, statsByJobId } = useJobStats(isByWage);
+  const { history, getJobStats } = useJobStats(isByWage);
 
   const rows = useMemo(() => {
     const rowsByName = jobs.map((job) => ({
       job,
-      hourlyWage: statsByJobId?.get(job.id)?.hourlyWage,
+      hourlyWage: getJobStats?.(job.id)?.hourlyWage,
     }));
-    return statsByJobId ? sortBy(rowsByName, (row) => -(row.hourlyWage ?? -Infinity)) : rowsByName;
-  }, [jobs, statsByJobId]);
+    return getJobStats ? sortBy(rowsByName, (row) => -(row.hourlyWage ?? -Infinity)) : rowsByName;
+  }, [jobs, getJobStats]);
 
   const header = (
     <Column paddingBottom="md">

@@ -3,7 +3,6 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
-import SwipeActions from "./SwipeActions";
 import { getSignColor, IconButton, ListRow, useFormatters } from "../../../components";
 import { calculateDifference, calculateTargetMs } from "../../../domain/money";
 import { createLineDraft } from "../../../domain/runs";
@@ -11,6 +10,7 @@ import { formatDuration } from "../../../helpers/durationFormat";
 import { selectTargetWage } from "../../../redux/selectors/state";
 import { useStartRun } from "../../runs";
 import useJobActions from "../hooks/useJobActions";
+import SwipeActions from "./SwipeActions";
 
 /** `hourlyWage` is shown when the list is sorted by it. */
 function JobRow({ job, hourlyWage = null }) {

@@ -45,10 +45,10 @@ function StatRows({ stats }) {
 
 export default function JobStats({ jobId }) {
   const { t } = useTranslation();
-  const { history, statsByJobId } = useJobStats(true);
+  const { history, getJobStats } = useJobStats(true);
   return (
     <Section title={t("jobStats.title")}>
-      {statsByJobId ? <StatRows stats={statsByJobId.get(jobId)} /> : <HistoryStatus {...history} />}
+      {getJobStats ? <StatRows stats={getJobStats(jobId)} /> : <HistoryStatus {...history} />}
     </Section>
   );
 }

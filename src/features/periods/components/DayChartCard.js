@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import DayChart from "./DayChart";
 import {
   Card,
   ChartLegend,
@@ -13,6 +12,7 @@ import {
 } from "../../../components";
 import { sortBy } from "../../../domain/collections";
 import { formatBalance } from "../../../helpers/durationFormat";
+import DayChart from "./DayChart";
 
 export default function DayChartCard({ summary: { days, balanceMs }, todayDate }) {
   const { t } = useTranslation();

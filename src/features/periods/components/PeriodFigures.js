@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
-import WageCard from "./WageCard";
 import { Column, getBalanceColor, Grid, StatTile, useFormatters } from "../../../components";
 import { formatBalance, formatDuration } from "../../../helpers/durationFormat";
+import WageCard from "./WageCard";
 
 export default function PeriodFigures({ summary, isElapsed }) {
   const { t } = useTranslation();

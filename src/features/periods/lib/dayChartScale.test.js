@@ -1,5 +1,5 @@
-import { createDayChartScale } from "./dayChartScale";
 import { HOUR_MS } from "../../../domain/time";
+import { createDayChartScale } from "./dayChartScale";
 
 const createScale = (balanceHours) =>
   createDayChartScale([{ earned: 290, cumulativeBalanceMs: balanceHours * HOUR_MS }], {

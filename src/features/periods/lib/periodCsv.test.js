@@ -1,6 +1,5 @@
 import Papa from "papaparse";
 
-import { createPeriodCsv } from "./periodCsv";
 import {
   buildComponent,
   buildData,
@@ -14,6 +13,7 @@ import { calculateDayTotals } from "../../../domain/dayTotals";
 import { roundAmount, sumAmounts } from "../../../domain/money";
 import { calculatePeriodSummary, getPayTerms } from "../../../domain/pay";
 import { createI18n } from "../../../locales";
+import { createPeriodCsv } from "./periodCsv";
 
 function exportCsv(collections, decimalSeparator = ".") {
   const data = buildData(collections);

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import Sortable from "react-native-sortables";
 
-import RunLineRow from "./RunLineRow";
 import { Card, CardHeading, RowGroup } from "../../../components";
+import RunLineRow from "./RunLineRow";
 
 export default function RunLineList({ draft }) {
   const { t } = useTranslation();

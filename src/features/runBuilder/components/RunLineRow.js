@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Sortable from "react-native-sortables";
 
-import RoundsStepper from "./RoundsStepper";
 import {
   ChoiceSheet,
   Divider,
@@ -15,6 +14,7 @@ import {
 } from "../../../components";
 import { calculateLineValue } from "../../../domain/runs";
 import { createUseStyles, radius, size, spacing } from "../../../theme";
+import RoundsStepper from "./RoundsStepper";
 
 export default function RunLineRow({ entry, index, draft }) {
   const { t } = useTranslation();

@@ -1,8 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useStore } from "react-redux";
 
-import RunLineList from "./RunLineList";
-import RunListTotals from "./RunListTotals";
 import {
   Column,
   FormScreen,
@@ -18,6 +16,8 @@ import {
 } from "../../../components";
 import { selectJob } from "../../../redux/selectors/jobs";
 import { useJobSearch } from "../../jobs";
+import RunLineList from "./RunLineList";
+import RunListTotals from "./RunListTotals";
 
 /** Edits the `draft` of `useRunListDraft`. `children` are the footer's buttons. */
 export default function RunListForm({ title, draft, targetWage, children }) {

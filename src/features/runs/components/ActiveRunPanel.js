@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import ForgottenTimerPrompt from "./ForgottenTimerPrompt";
-import PrimaryRunButtons from "./PrimaryRunButtons";
-import TimerCard from "./TimerCard";
 import { Button, Grid } from "../../../components";
 import { isRunning } from "../../../domain/runs";
 import useRunActions from "../hooks/useRunActions";
+import ForgottenTimerPrompt from "./ForgottenTimerPrompt";
+import PrimaryRunButtons from "./PrimaryRunButtons";
+import TimerCard from "./TimerCard";
 
 const SECONDARY_BUTTON = { variant: "surface", size: "small" };
 

@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import SegmentRow from "./SegmentRow";
 import { Button, Card, getBalanceColor, ListRow, useFormatters } from "../../../components";
 import { toLocalDate } from "../../../domain/dates";
 import { calculateRunFigures, calculateSegmentMs, isFinished } from "../../../domain/runs";
@@ -10,6 +9,7 @@ import { formatBalance, formatDuration } from "../../../helpers/durationFormat";
 import { formatRunTitle } from "../../../helpers/runText";
 import { spacing } from "../../../theme";
 import useSegmentEditor from "../hooks/useSegmentEditor";
+import SegmentRow from "./SegmentRow";
 
 /** Shows an `entry` of `listDayRuns`. Value and balance appear on the day that the run finished. */
 export default function DayRunCard({

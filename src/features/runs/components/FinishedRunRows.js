@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
-import FinishTimeSheet from "./FinishTimeSheet";
 import { ListRow, RowGroup, useFormatters, useOpenSheet } from "../../../components";
 import { toLocalDate } from "../../../domain/dates";
 import useRunActions from "../hooks/useRunActions";
+import FinishTimeSheet from "./FinishTimeSheet";
 
 export default function FinishedRunRows({ run }) {
   const { t } = useTranslation();

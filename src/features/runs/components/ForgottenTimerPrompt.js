@@ -1,11 +1,11 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 
-import StillWorkingSheet from "./StillWorkingSheet";
 import { useOpenSheet } from "../../../components";
 import { isTimerForgotten } from "../../../domain/forgottenTimer";
 import { useTour } from "../../tour";
 import useTotalsTime from "../hooks/useTotalsTime";
+import StillWorkingSheet from "./StillWorkingSheet";
 
 /** Opens "Still working?" when it is due, and again on each return to the screen until answered. */
 export default function ForgottenTimerPrompt({ run }) {

@@ -2,12 +2,12 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 
-import RunListRow from "./RunListRow";
 import { IconBadge, RowGroup, Section } from "../../../components";
 import { selectRecentRunLists } from "../../../redux/selectors/runs";
 import { selectJobs } from "../../../redux/selectors/state";
 import { loadRecentRuns } from "../../../redux/thunks/history";
 import useStartRun from "../hooks/useStartRun";
+import RunListRow from "./RunListRow";
 
 export default function RunAgainSection() {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
-import SegmentRow from "./SegmentRow";
 import { Card, Column, Section, Text, useFormatters, useServices } from "../../../components";
 import { getDayOfInstant } from "../../../domain/calendar";
 import { toLocalDate } from "../../../domain/dates";
@@ -9,6 +8,7 @@ import { calculateSegmentMs } from "../../../domain/runs";
 import { selectCalendar } from "../../../redux/selectors/periods";
 import useSegmentEditor from "../hooks/useSegmentEditor";
 import useTotalsTime from "../hooks/useTotalsTime";
+import SegmentRow from "./SegmentRow";
 
 export default function RunSegmentsSection({ run }) {
   const { t } = useTranslation();

@@ -1,8 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
-import LiveTimer from "./LiveTimer";
-import TimerLines from "./TimerLines";
 import {
   GradientCard,
   Pill,
@@ -16,6 +14,8 @@ import { formatDuration, getBalanceSign } from "../../../helpers/durationFormat"
 import { formatEstimatedFinish, formatRunBalance } from "../../../helpers/runText";
 import { selectTargetWage } from "../../../redux/selectors/state";
 import { TOTALS_INTERVAL_MS } from "../hooks/useTotalsTime";
+import LiveTimer from "./LiveTimer";
+import TimerLines from "./TimerLines";
 
 function BalancePill({ balanceMs }) {
   const { t } = useTranslation();

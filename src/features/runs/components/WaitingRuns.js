@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 
-import RunListRow from "./RunListRow";
 import { Button, ListRow, RowGroup, Section } from "../../../components";
 import { calculateLoggedMs } from "../../../domain/runs";
 import { formatRunTitle } from "../../../helpers/runText";
@@ -11,6 +10,7 @@ import { selectWaitingRuns } from "../../../redux/selectors/runs";
 import { spacing } from "../../../theme";
 import { TourTarget, useTour } from "../../tour";
 import useStartRun from "../hooks/useStartRun";
+import RunListRow from "./RunListRow";
 
 const SECTION_STATES = ["paused", "parked", "queued"];
 

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 import * as v from "valibot";
 
-import PeriodStartField from "./PeriodStartField";
 import {
   AmountField,
   Button,
@@ -18,6 +17,7 @@ import { MAX_CURRENCY_LENGTH, MAX_TARGET_WAGE } from "../../../domain/limits";
 import { selectSettings } from "../../../redux/selectors/state";
 import { changeSettings } from "../../../redux/thunks/settings";
 import useAnchorPreview from "../hooks/useAnchorPreview";
+import PeriodStartField from "./PeriodStartField";
 
 /** Edits the settings in `fieldNames`: any of targetHourlyWage, currency and periodAnchor. */
 export default function PaySettingsForm({ title, fieldNames }) {

@@ -2,12 +2,12 @@ import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import Spotlight from "./Spotlight";
-import TourCard from "./TourCard";
 import { useBackButton, useLayoutSize } from "../../../components";
 import { createUseStyles, spacing } from "../../../theme";
 import useTargetFrame from "../hooks/useTargetFrame";
 import { calculateStepLayout } from "../lib/stepLayout";
+import Spotlight from "./Spotlight";
+import TourCard from "./TourCard";
 
 const CARD_MARGIN = spacing.lg;
 const ARROW_SIZE = 16;

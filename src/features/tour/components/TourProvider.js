@@ -3,12 +3,12 @@ import { useCallback, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "react-redux";
 
-import TourOverlay from "./TourOverlay";
 import { createShowTabAction } from "../../../components";
 import { selectSettings } from "../../../redux/selectors/state";
 import { changeSettings } from "../../../redux/thunks/settings";
 import { TOUR_STEPS } from "../lib/steps";
 import { TourContext } from "../lib/TourContext";
+import TourOverlay from "./TourOverlay";
 
 const CLOSED_INDEX = TOUR_STEPS.length;
 
