@@ -47,6 +47,7 @@ module.exports = defineConfig([
       eqeqeq: "error",
       "no-shadow": "error",
       "prefer-const": "error",
+      "sort-imports": ["error", { ignoreCase: true, ignoreDeclarationSort: true }],
       "import/order": [
         "error",
         {

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { radius, useColors } from "../theme";
 import Icon from "./Icon";
@@ -10,14 +10,18 @@ const SIZES = {
   large: { side: 64, iconSize: 30, borderRadius: radius.pill },
 };
 
-export default function IconBadge({ icon, tone = "tint", size = "medium" }) {
+export default function IconBadge({ icon, tone = "tint", size = "medium", isBusy }) {
   const colors = useColors();
   const { fill, content } = TONES[tone];
   const { side, iconSize, borderRadius } = SIZES[size];
   const shape = { width: side, height: side, borderRadius, backgroundColor: colors[fill] };
   return (
     <View style={[styles.badge, shape]}>
-      <Icon name={icon} size={iconSize} color={content} />
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={colors[content]} />
+      ) : (
+        <Icon name={icon} size={iconSize} color={content} />
+      )}
     </View>
   );
 }

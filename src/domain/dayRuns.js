@@ -15,8 +15,8 @@ function findOverlappingSegments(segments, now) {
 }
 
 /**
- * Lists `{ run, isFinishedOnDay, shares }` for the runs with time or a finish on `day`, in order of
- * time. A share is `{ segment, shareMs, hasOverlap }`.
+ * Lists `{ day, run, isFinishedOnDay, shares }` for the runs with time or a finish on `day`, in
+ * order of time. A share is `{ segment, shareMs, hasOverlap }`.
  */
 export function listDayRuns(day, runs, now) {
   const isOnDay = (segment) =>
@@ -25,6 +25,7 @@ export function listDayRuns(day, runs, now) {
   const overlappingSegments = findOverlappingSegments(daySegments, now);
 
   const entries = runs.map((run) => ({
+    day,
     run,
     isFinishedOnDay: isFinished(run) && containsInstant(day, run.finishedAt),
     shares: run.segments.filter(isOnDay).map((segment) => ({

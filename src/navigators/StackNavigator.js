@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useReducedMotion } from "react-native-reanimated";
 
+import { DeferredContent } from "../components";
 import AddRunScreen from "../screens/AddRunScreen";
 import BackupScreen from "../screens/BackupScreen";
 import CurrencyScreen from "../screens/CurrencyScreen";
@@ -23,6 +24,9 @@ import TabNavigator from "./TabNavigator";
 
 const Stack = createNativeStackNavigator();
 
+const renderDeferred = ({ children }) => <DeferredContent>{children}</DeferredContent>;
+const renderAtOnce = ({ children }) => children;
+
 export default function StackNavigator() {
   const isMotionReduced = useReducedMotion();
   // Forms slide up but are not native modals, which would cover the app's sheets and toasts.
@@ -31,8 +35,8 @@ export default function StackNavigator() {
     animationDuration: 250,
   };
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Tabs" component={TabNavigator} />
+    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderDeferred}>
+      <Stack.Screen name="Tabs" component={TabNavigator} layout={renderAtOnce} />
       <Stack.Screen name="Backup" component={BackupScreen} />
       <Stack.Screen name="DayDetail" component={DayDetailScreen} />
       <Stack.Screen name="PayComponents" component={PayComponentsScreen} />

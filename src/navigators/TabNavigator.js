@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
+import { DeferredContent } from "../components";
 import JobsScreen from "../screens/JobsScreen";
 import PeriodScreen from "../screens/PeriodScreen";
 import SettingsScreen from "../screens/SettingsScreen";
@@ -8,6 +9,7 @@ import TabBar from "./TabBar";
 
 const Tabs = createBottomTabNavigator();
 
+const renderDeferred = ({ children }) => <DeferredContent>{children}</DeferredContent>;
 const renderTabBar = (props) => <TabBar {...props} />;
 
 export default function TabNavigator() {
@@ -16,7 +18,7 @@ export default function TabNavigator() {
       <Tabs.Screen name="Today" component={TodayScreen} />
       <Tabs.Screen name="Jobs" component={JobsScreen} />
       <Tabs.Screen name="Period" component={PeriodScreen} />
-      <Tabs.Screen name="Settings" component={SettingsScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} layout={renderDeferred} />
     </Tabs.Navigator>
   );
 }

@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
@@ -50,8 +50,9 @@ export default function DayDetailScreen({ navigation, route }) {
   const summary = useSelector((state) => selectPeriodSummary(state, date, now));
   const runs = useSelector((state) => selectRunsNear(state, day));
   const history = useLoadedRange(day);
-  const entries = useMemo(() => listDayRuns(day, runs, now), [day, runs, now]);
-  const isLoaded = history.status === "loaded";
+  const entries = useDeferredValue(useMemo(() => listDayRuns(day, runs, now), [day, runs, now]));
+  const status = useDeferredValue(history.status);
+  const isLoaded = status === "loaded";
 
   const header = (
     <Column gap="xs">
@@ -80,10 +81,10 @@ export default function DayDetailScreen({ navigation, route }) {
         keyExtractor={({ run }) => run.id}
         initialNumToRender={4}
         ListHeaderComponent={header}
-        ListEmptyComponent={isLoaded ? noRuns : <HistoryStatus {...history} />}
+        ListEmptyComponent={isLoaded ? noRuns : <HistoryStatus {...history} status={status} />}
         ListFooterComponent={<DayDisruptions date={date} />}
         renderItem={({ item }) => (
-          <DayRunCard entry={item} day={day} targetWage={summary.targetWage} now={now} />
+          <DayRunCard entry={item} targetWage={summary.targetWage} now={now} />
         )}
       />
     </Screen>

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 
-import { Button, useEditedRecord } from "../components";
+import { SubmitButton, useEditedRecord } from "../components";
 import { RunListForm, useRunListDraft } from "../features/runBuilder";
 import { selectRunTargetWage } from "../redux/selectors/periods";
 import { selectRun } from "../redux/selectors/runs";
@@ -21,7 +21,7 @@ export default function EditRunListScreen({ route }) {
 
   return (
     <RunListForm title={t("builder.editTitle")} draft={draft} targetWage={targetWage}>
-      <Button title={t("common.save")} isDisabled={!draft.canSave} onPress={handleSave} />
+      <SubmitButton title={t("common.save")} isDisabled={!draft.canSave} onPress={handleSave} />
     </RunListForm>
   );
 }

@@ -2,7 +2,14 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 
-import { Button, EmptyState, Screen, ScreenScroll, TabHeader } from "../components";
+import {
+  Button,
+  DeferredContent,
+  EmptyState,
+  Screen,
+  ScreenScroll,
+  TabHeader,
+} from "../components";
 import { JobList } from "../features/jobs";
 import { TourTarget } from "../features/tour";
 import { selectJobs } from "../redux/selectors/state";
@@ -27,7 +34,9 @@ export default function JobsScreen({ navigation }) {
         </TourTarget>
       </TabHeader>
       {jobs.length > 0 ? (
-        <JobList />
+        <DeferredContent>
+          <JobList />
+        </DeferredContent>
       ) : (
         <ScreenScroll>
           <EmptyState

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 
-import { Button, createShowTabAction, Grid, showToast } from "../components";
+import { createShowTabAction, Grid, showToast, SubmitButton } from "../components";
 import { RunListForm, useRunListDraft } from "../features/runBuilder";
 import { useStartRun } from "../features/runs";
 import { useTargetWageGate } from "../features/settings";
@@ -31,13 +31,13 @@ export default function NewRunScreen() {
   return (
     <RunListForm title={t("tabs.newRun")} draft={draft} targetWage={targetWage}>
       <Grid>
-        <Button
+        <SubmitButton
           variant="outline"
           title={t("builder.queue")}
           isDisabled={!draft.canSave}
           onPress={handleQueue}
         />
-        <Button
+        <SubmitButton
           icon="play"
           title={t("builder.startNow")}
           isDisabled={!draft.canSave}

@@ -4,10 +4,10 @@ import * as v from "valibot";
 
 import {
   AmountField,
-  Button,
   FormScreen,
   ListRow,
   RowGroup,
+  SubmitButton,
   useEditedRecord,
   useFieldSchemas,
   useFormatters,
@@ -40,7 +40,7 @@ export default function PayslipScreen({ route }) {
       title={t("payday.title")}
       subtitle={formatDateRange(snapshot)}
       deleteAction={snapshot.paidAmount !== undefined && deleteAction}
-      footer={<Button title={t("common.save")} onPress={handleSubmit(saveAndClose)} />}
+      footer={<SubmitButton title={t("common.save")} onPress={handleSubmit(saveAndClose)} />}
     >
       <AmountField
         control={control}

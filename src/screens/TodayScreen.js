@@ -18,8 +18,8 @@ export default function TodayScreen({ navigation }) {
       <TabHeader title={t("tabs.today")} subtitle={formatDate(today.date, "weekdayDate")}>
         <PeriodBalanceButton />
       </TabHeader>
-      {/* The key scrolls to the top when a run from the lists below takes the timer card. */}
-      <ScreenScroll key={activeRun?.id}>
+      {/* A run started from the lists below takes the timer card, which must come into view. */}
+      <ScreenScroll scrollResetKey={activeRun?.id}>
         {activeRun ? <ActiveRunPanel run={activeRun} /> : <IdleCard />}
         <TargetWageReminder />
         <TodayTotals todayDate={today.date} />

@@ -47,7 +47,7 @@ test("stepping down to one round offers to remove the line", async () => {
 test("a line moves by button as well as by dragging", async () => {
   await renderBuilder();
   await tapButton(/^Add: Bracket/);
-  await tapButton("Move or remove Bracket");
+  await tapButton(/^Move or remove Bracket/);
   await tapButton("Move up");
   expect(listLineNames()).toEqual(["Bracket", "Housing"]);
 });

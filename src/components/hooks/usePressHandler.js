@@ -1,5 +1,5 @@
-import { useRef } from "react";
-import { useTranslation } from "react-i18next";
+import { useContext, useRef } from "react";
+import { I18nContext } from "react-i18next";
 
 import { showToast } from "../toast";
 
@@ -26,7 +26,8 @@ function recordTap(tap) {
  * run twice at a time, and a rejection shows an error toast.
  */
 export default function usePressHandler(onPress, isRepeatable) {
-  const { t } = useTranslation();
+  // `useTranslation` would copy the i18next instance for every control.
+  const { t } = useContext(I18nContext).i18n;
   const isPendingRef = useRef(false);
 
   return async (event) => {

@@ -1,11 +1,8 @@
 import { useState } from "react";
 
-const RENDER_INTERVAL_MS = 100;
+import waitForPaint from "../waitForPaint";
 
-const waitForPaint = () =>
-  new Promise((resolve) => {
-    requestAnimationFrame(() => setTimeout(resolve, 0));
-  });
+const RENDER_INTERVAL_MS = 100;
 
 /**
  * Returns `{ progress, runWithProgress }`. `runWithProgress(label, task)` hands `task` a

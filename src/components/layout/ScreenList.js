@@ -2,7 +2,7 @@ import { FlatList } from "react-native";
 
 import useScrollProps from "./useScrollProps";
 
-const RENDER_WINDOW_SCREEN_COUNT = 5;
+const RENDER_WINDOW_SCREEN_COUNT = 3;
 
 /** A virtualized list with the margins of a screen. */
 export default function ScreenList(props) {

@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useRef } from "react";
+import { createContext, useCallback, useContext, useEffect, useRef } from "react";
 import { ScrollView } from "react-native";
 
 import { spacing } from "../../theme";
@@ -12,17 +12,27 @@ const ScrollToViewContext = createContext(null);
  */
 export const useScrollToView = () => useContext(ScrollToViewContext);
 
-export default function ScreenScroll({ children }) {
+/** Scrolls to the top whenever `scrollResetKey` changes. */
+export default function ScreenScroll({ scrollResetKey, children }) {
   const scrollProps = useScrollProps(spacing.md);
   const scrollViewRef = useRef(null);
 
-  const scrollToView = useCallback((view) => {
-    const scrollView = scrollViewRef.current;
-    view.measureLayout(scrollView.getInnerViewRef(), (x, y) =>
-      scrollView.scrollTo({ y: Math.max(0, y - spacing.xxl), animated: false }),
-    );
-    return () => scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  const scrollToTop = useCallback(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }, []);
+
+  useEffect(scrollToTop, [scrollToTop, scrollResetKey]);
+
+  const scrollToView = useCallback(
+    (view) => {
+      const scrollView = scrollViewRef.current;
+      view.measureLayout(scrollView.getInnerViewRef(), (x, y) =>
+        scrollView.scrollTo({ y: Math.max(0, y - spacing.xxl), animated: false }),
+      );
+      return scrollToTop;
+    },
+    [scrollToTop],
+  );
 
   return (
     <ScrollView ref={scrollViewRef} {...scrollProps}>

@@ -1,11 +1,7 @@
-export { default as DayChartCard } from "./components/DayChartCard";
-export { default as DayList } from "./components/DayList";
-export { default as EarnedBreakdown } from "./components/EarnedBreakdown";
-export { default as PaydaySection } from "./components/PaydaySection";
 export { default as PeriodBalanceButton } from "./components/PeriodBalanceButton";
+export { default as PeriodDetails } from "./components/PeriodDetails";
 export { default as PeriodFigures } from "./components/PeriodFigures";
 export { default as PeriodHeader } from "./components/PeriodHeader";
-export { default as PeriodLinks } from "./components/PeriodLinks";
 export { default as TodayTotals } from "./components/TodayTotals";
 export { default as useDayChange } from "./hooks/useDayChange";
 export { default as usePeriodSummary } from "./hooks/usePeriodSummary";

@@ -7,7 +7,6 @@ import {
   ChartLegend,
   getSignTone,
   Pill,
-  SegmentedControl,
   SpreadRow,
   Text,
   useFormatters,
@@ -17,12 +16,7 @@ import { MINUS_SIGN } from "../../../helpers/numberFormat";
 import { getSnapshotFigures } from "../../../redux/selectors/periods";
 import useMetricFormat from "../hooks/useMetricFormat";
 import ComparisonChart, { MAX_LABELLED_BAR_COUNT } from "./ComparisonChart";
-
-const RANGES = [
-  { name: "recent", periodCount: MAX_LABELLED_BAR_COUNT },
-  { name: "year", periodCount: 26 },
-  { name: "all", periodCount: Infinity },
-];
+import RangeControl from "./RangeControl";
 
 function ChangePill({ change, formatValue }) {
   const { t } = useTranslation();
@@ -38,7 +32,7 @@ export default function ComparisonCard({ snapshots, metricName, todayDate }) {
   const { formatDateRange } = useFormatters();
   const metricFormat = useMetricFormat(metricName);
   const { formatValue } = metricFormat;
-  const [periodCount, setPeriodCount] = useState(RANGES[0].periodCount);
+  const [periodCount, setPeriodCount] = useState(MAX_LABELLED_BAR_COUNT);
   const [tappedStart, setTappedStart] = useState(null);
 
   const toPoint = (snapshot) => ({
@@ -56,9 +50,6 @@ export default function ComparisonCard({ snapshots, metricName, todayDate }) {
   const period = formatDateRange(selected.snapshot, todayDate);
   const value = formatValue(selected.value);
   const target = t(`comparison.targets.${metricName}`, { target: formatValue(selected.target) });
-  const ranges = RANGES.filter(
-    (range, index) => snapshots.length > (RANGES[index - 1]?.periodCount ?? 0),
-  );
 
   return (
     <Card>
@@ -79,17 +70,7 @@ export default function ComparisonCard({ snapshots, metricName, todayDate }) {
         onSelect={(index) => setTappedStart(points[index].snapshot.start)}
       />
       <ChartLegend entries={[{ icon: "ellipsis-horizontal", color: "chartLine", title: target }]} />
-      {ranges.length > 1 && (
-        <SegmentedControl
-          label={t("comparison.range")}
-          options={ranges.map((range) => ({
-            value: range.periodCount,
-            title: t(`comparison.ranges.${range.name}`),
-          }))}
-          value={periodCount}
-          onChange={setPeriodCount}
-        />
-      )}
+      <RangeControl snapshots={snapshots} periodCount={periodCount} onChange={setPeriodCount} />
     </Card>
   );
 }

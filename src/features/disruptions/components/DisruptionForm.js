@@ -4,13 +4,13 @@ import { useSelector } from "react-redux";
 
 import {
   AmountField,
-  Button,
   ChipGroup,
   DateField,
   Field,
   FormScreen,
   SegmentedControl,
   SpreadRow,
+  SubmitButton,
   Text,
   TextField,
   useFormatters,
@@ -63,7 +63,7 @@ export default function DisruptionForm({ disruptionId, disruption, date }) {
       footer={
         <>
           <AmountPreview amount={amount} />
-          <Button title={t("disruptions.save")} onPress={handleSave} />
+          <SubmitButton title={t("disruptions.save")} onPress={handleSave} />
         </>
       }
     >

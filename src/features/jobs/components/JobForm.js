@@ -7,6 +7,7 @@ import {
   AmountField,
   Button,
   FormScreen,
+  SubmitButton,
   TextField,
   useFieldSchemas,
   useFormatters,
@@ -67,7 +68,7 @@ export default function JobForm({ jobId, job }) {
     <FormScreen
       title={job ? t("jobs.edit") : t("jobs.new")}
       deleteAction={job && { label: t("jobs.deleteJob"), onPress: handleDelete }}
-      footer={<Button title={t("jobs.save")} onPress={handleSave} />}
+      footer={<SubmitButton title={t("jobs.save")} onPress={handleSave} />}
     >
       <TextField control={control} name="name" label={t("fields.name")} autoFocus={!job} />
       <AmountField

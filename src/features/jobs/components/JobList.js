@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -71,13 +71,14 @@ export default function JobList() {
   const { jobs, query, setQuery } = useJobSearch({ isArchived });
   const { history, getJobStats } = useJobStats(isByWage);
 
-  const rows = useMemo(() => {
+  const latestRows = useMemo(() => {
     const rowsByName = jobs.map((job) => ({
       job,
       hourlyWage: getJobStats?.(job.id)?.hourlyWage,
     }));
     return getJobStats ? sortBy(rowsByName, (row) => -(row.hourlyWage ?? -Infinity)) : rowsByName;
   }, [jobs, getJobStats]);
+  const rows = useDeferredValue(latestRows);
 
   const header = (
     <Column paddingBottom="md">
@@ -103,7 +104,8 @@ export default function JobList() {
   return (
     <ScreenList
       data={rows}
-      keyExtractor={({ job }) => job.id}
+      // A swipeable row is costly to mount, so searching and sorting reuse the mounted ones.
+      keyExtractor={(row, index) => String(index)}
       automaticallyAdjustKeyboardInsets
       ListHeaderComponent={header}
       ListEmptyComponent={<NoJobs query={query} isArchived={isArchived} />}

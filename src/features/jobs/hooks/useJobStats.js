@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { useSelector } from "react-redux";
 
 import { selectJobStatsGetter, selectJobStatsRange } from "../../../redux/selectors/jobs";
@@ -9,5 +10,7 @@ export default function useJobStats(isEnabled) {
   const history = useLoadedRange(isEnabled ? range : null);
   const isAvailable = isEnabled && history.status === "loaded";
   const getJobStats = useSelector((state) => (isAvailable ? selectJobStatsGetter(state) : null));
-  return { history, getJobStats };
+  const renderedGetter = useDeferredValue(getJobStats);
+  const isRendering = isAvailable && renderedGetter === null;
+  return { history: isRendering ? { status: "loading" } : history, getJobStats: renderedGetter };
 }

@@ -5,12 +5,12 @@ import * as v from "valibot";
 
 import {
   AmountField,
-  Button,
   Field,
   FormScreen,
   Icon,
   ListRow,
   RowGroup,
+  SubmitButton,
   TextField,
   ToggleRow,
   useConfirmation,
@@ -94,7 +94,7 @@ export default function PayComponentForm({ componentId, component, closedPeriod 
       title={component ? t("components.edit") : t("components.new")}
       subtitle={closedPeriod && formatDateRange(closedPeriod)}
       deleteAction={component && { label: t("components.delete"), onPress: handleDelete }}
-      footer={<Button title={t("components.save")} onPress={handleSave} />}
+      footer={<SubmitButton title={t("components.save")} onPress={handleSave} />}
     >
       <TextField control={control} name="name" label={t("fields.name")} />
       <TypeField value={type} onChange={(value) => changeField("type", value)} />

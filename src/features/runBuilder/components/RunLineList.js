@@ -1,20 +1,21 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import Sortable from "react-native-sortables";
 
-import { Card, CardHeading, RowGroup } from "../../../components";
+import { Card, CardHeading } from "../../../components";
+import { spacing } from "../../../theme";
 import RunLineRow from "./RunLineRow";
 
 export default function RunLineList({ draft }) {
   const { t } = useTranslation();
-  if (draft.entries.length === 0) {
-    return (
-      <Card>
-        <CardHeading icon="list" title={t("builder.empty")} message={t("builder.emptyHint")} />
-      </Card>
-    );
-  }
+  // The grid is costly to mount, so it mounts with the screen and not with the first line.
   return (
-    <RowGroup>
+    <Card style={styles.card}>
+      {draft.entries.length === 0 && (
+        <View style={styles.empty}>
+          <CardHeading icon="list" title={t("builder.empty")} message={t("builder.emptyHint")} />
+        </View>
+      )}
       <Sortable.Grid
         data={draft.entries}
         customHandle
@@ -27,6 +28,11 @@ export default function RunLineList({ draft }) {
         onDragEnd={({ fromIndex, toIndex }) => draft.moveEntry(fromIndex, toIndex)}
         renderItem={({ item, index }) => <RunLineRow entry={item} index={index} draft={draft} />}
       />
-    </RowGroup>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0 },
+  empty: { padding: spacing.lg },
+});

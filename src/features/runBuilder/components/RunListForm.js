@@ -1,21 +1,20 @@
+import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "react-redux";
 
 import {
   Column,
   FormScreen,
-  IconBadge,
-  ListRow,
   RowGroupItem,
   SearchField,
   Section,
   Text,
-  useFormatters,
   useOpenScreen,
   useServices,
 } from "../../../components";
 import { selectJob } from "../../../redux/selectors/jobs";
 import { useJobSearch } from "../../jobs";
+import JobPickerRow from "./JobPickerRow";
 import RunLineList from "./RunLineList";
 import RunListTotals from "./RunListTotals";
 
@@ -24,7 +23,7 @@ export default function RunListForm({ title, draft, targetWage, children }) {
   const { t } = useTranslation();
   const store = useStore();
   const { createId } = useServices();
-  const { formatRate } = useFormatters();
+  const { addJob } = draft;
   const openScreen = useOpenScreen();
   const { jobs, query, setQuery } = useJobSearch({ isArchived: false });
   const pickedJobIds = new Set(draft.lines.map((line) => line.jobId));
@@ -34,13 +33,16 @@ export default function RunListForm({ title, draft, targetWage, children }) {
     const jobId = createId();
     await openScreen("JobEditor", { jobId });
     const job = selectJob(store.getState(), jobId);
-    if (job) draft.addJob(job);
+    if (job) addJob(job);
   }
 
-  function handlePick(job) {
-    draft.addJob(job);
-    setQuery("");
-  }
+  const handlePick = useCallback(
+    (job) => {
+      addJob(job);
+      setQuery("");
+    },
+    [addJob, setQuery],
+  );
 
   const listProps = {
     data: availableJobs,
@@ -65,13 +67,7 @@ export default function RunListForm({ title, draft, targetWage, children }) {
     ),
     renderItem: ({ item: job, index }) => (
       <RowGroupItem index={index} count={availableJobs.length}>
-        <ListRow
-          title={job.name}
-          subtitle={t("jobs.perRound", { amount: formatRate(job.valuePerRound) })}
-          trailing={<IconBadge icon="add" />}
-          labelPrefix={t("builder.add")}
-          onPress={() => handlePick(job)}
-        />
+        <JobPickerRow job={job} onPick={handlePick} />
       </RowGroupItem>
     ),
   };

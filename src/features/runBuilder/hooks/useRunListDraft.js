@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import * as v from "valibot";
 
 import { useDiscardGuard, useFieldSchemas, useServices } from "../../../components";
@@ -19,10 +19,13 @@ export default function useRunListDraft(initialLines = []) {
   const lines = entries.map(({ roundsText, error, ...line }) => line);
   const closeScreen = useDiscardGuard(JSON.stringify(lines) !== JSON.stringify(initialLines));
 
-  function addJob(job) {
-    const entry = toEntry({ id: createId(), ...createLineDraft(job, 1) });
-    setEntries((current) => [...current, entry]);
-  }
+  const addJob = useCallback(
+    (job) => {
+      const entry = toEntry({ id: createId(), ...createLineDraft(job, 1) });
+      setEntries((current) => [...current, entry]);
+    },
+    [createId],
+  );
 
   function changeRounds(entry, roundsText) {
     const { success, output, issues } = v.safeParse(roundsSchema, roundsText);

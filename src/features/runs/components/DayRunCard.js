@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -12,12 +13,7 @@ import useSegmentEditor from "../hooks/useSegmentEditor";
 import SegmentRow from "./SegmentRow";
 
 /** Shows an `entry` of `listDayRuns`. Value and balance appear on the day that the run finished. */
-export default function DayRunCard({
-  entry: { run, isFinishedOnDay, shares },
-  day,
-  targetWage,
-  now,
-}) {
+function DayRunCard({ entry: { day, run, isFinishedOnDay, shares }, targetWage, now }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate, formatMoney, formatTime } = useFormatters();
@@ -70,6 +66,8 @@ export default function DayRunCard({
     </Card>
   );
 }
+
+export default memo(DayRunCard);
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, paddingTop: spacing.xs, marginBottom: spacing.md },

@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
 
 import {
-  Button,
   DateTimeField,
   FieldMessage,
   Grid,
   SheetTitle,
+  SubmitButton,
   useConfirmation,
   useFormatters,
   useServices,
@@ -70,14 +70,14 @@ export default function SegmentSheet({ run, segment, onClose }) {
       />
       <Grid columnCount={2}>
         {!isNew && !isOpen && (
-          <Button
+          <SubmitButton
             variant="danger"
             icon="trash-outline"
             title={t("common.delete")}
             onPress={() => onClose({ isDeleted: true })}
           />
         )}
-        <Button title={t("common.save")} isDisabled={error !== null} onPress={handleSave} />
+        <SubmitButton title={t("common.save")} isDisabled={error !== null} onPress={handleSave} />
       </Grid>
     </>
   );

@@ -5,8 +5,8 @@ import * as v from "valibot";
 
 import {
   AmountField,
-  Button,
   FormScreen,
+  SubmitButton,
   TextField,
   useConfirmation,
   useFieldSchemas,
@@ -61,7 +61,10 @@ export default function PaySettingsForm({ title, fieldNames }) {
   });
 
   return (
-    <FormScreen title={title} footer={<Button title={t("common.save")} onPress={handleSave} />}>
+    <FormScreen
+      title={title}
+      footer={<SubmitButton title={t("common.save")} onPress={handleSave} />}
+    >
       {fieldNames.includes("targetHourlyWage") && (
         <AmountField
           control={control}
