@@ -30,7 +30,7 @@ export default function PeriodScreen({ navigation, route }) {
         todayDate={todayDate}
         onSelectDate={(selectedDate) => navigation.setParams({ date: selectedDate })}
       />
-      <ScreenScroll>
+      <ScreenScroll scrollResetKey={route.params}>
         <TourTarget name="period">
           <PeriodFigures summary={summary} isElapsed={period.end < todayDate} />
         </TourTarget>

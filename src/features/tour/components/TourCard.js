@@ -17,7 +17,7 @@ export default function TourCard({ stepIndex, onNext, onSkip }) {
 
   return (
     <View role="dialog" aria-label={title} style={styles.card}>
-      <ScrollView bounces={false}>
+      <ScrollView bounces={false} style={styles.texts}>
         <Column gap="sm">
           <SpreadRow>
             <Text variant="label" color="primaryText">
@@ -67,6 +67,7 @@ const useStyles = createUseStyles((colors) => ({
     borderRadius: radius.card,
     backgroundColor: colors.surfaceRaised,
   },
+  texts: { flexGrow: 0 },
   dots: { flexDirection: "row", gap: spacing.xs },
   dot: {
     width: 6,
