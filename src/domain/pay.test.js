@@ -70,3 +70,11 @@ test("each day has its own change in balance and the running total", () => {
     { balanceMs: HOUR_MS, cumulativeBalanceMs: -HOUR_MS },
   ]);
 });
+
+test("a day without logged time earns no perDay component", () => {
+  const { days } = summarize({
+    runs: [buildRun()],
+    payComponents: [buildComponent({ type: "perDay" })],
+  });
+  expect(days.slice(0, 2)).toMatchObject([{ earned: 0 }, { earned: 1020 }]);
+});

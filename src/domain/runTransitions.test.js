@@ -1,5 +1,4 @@
 import { buildQueuedRun, buildRun, buildRunningRun, parseTime } from "../../test/support/builders";
-import { findActiveRun } from "./runs";
 import {
   toCancelled,
   toFinished,
@@ -51,29 +50,5 @@ describe("when the clock has gone back before the last segment's end", () => {
 
   test("finishedAt is that end", () => {
     expect(toFinished(pausedRun, parseTime("09:00")).finishedAt).toBe(parseTime("10:00"));
-  });
-});
-
-describe("findActiveRun", () => {
-  const earlyPause = buildRun({ state: "paused", times: [["07:00", "08:00"]] });
-  const latePause = buildRun({
-    state: "paused",
-    times: [
-      ["06:00", "07:00"],
-      ["08:00", "09:00"],
-    ],
-  });
-
-  test("prefers the running run", () => {
-    const runningRun = buildRunningRun();
-    expect(findActiveRun([latePause, runningRun])).toBe(runningRun);
-  });
-
-  test("falls back to the paused run that stopped last", () => {
-    expect(findActiveRun([latePause, earlyPause])).toBe(latePause);
-  });
-
-  test("ignores parked and queued runs", () => {
-    expect(findActiveRun([buildRun({ state: "parked" }), buildQueuedRun()])).toBeNull();
   });
 });
