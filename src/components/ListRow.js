@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { PixelRatio, StyleSheet, View } from "react-native";
 
 import { spacing } from "../theme";
 import Icon from "./Icon";
@@ -6,10 +6,16 @@ import IconBadge from "./IconBadge";
 import Text from "./Text";
 import Touchable from "./Touchable";
 
+const TITLE_SHARES = [
+  { maxLength: 10, percent: 36 },
+  { maxLength: 32, percent: 48 },
+  { maxLength: Infinity, percent: 66 },
+];
+
 /** The share of the row that a title keeps. A value that needs more moves below it. */
 function getTitleShare(title) {
-  if (title.length <= 10) return "36%";
-  return title.length <= 32 ? "48%" : "66%";
+  const { percent } = TITLE_SHARES.find(({ maxLength }) => title.length <= maxLength);
+  return `${Math.min(percent * PixelRatio.getFontScale(), 100)}%`;
 }
 
 function RowTexts({

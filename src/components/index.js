@@ -39,6 +39,7 @@ export { default as IconBadge } from "./IconBadge";
 export { default as IconButton } from "./IconButton";
 export { default as Column } from "./layout/Column";
 export { default as DeferredContent } from "./layout/DeferredContent";
+export { FOOTER_FONT_SCALE } from "./layout/Footer";
 export { default as FormScreen } from "./layout/FormScreen";
 export { default as Grid } from "./layout/Grid";
 export { default as HeaderBar } from "./layout/HeaderBar";

@@ -4,6 +4,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createUseStyles, spacing } from "../../theme";
 
+// The footer stays above the keyboard, so its text has little room to grow.
+export const FOOTER_FONT_SCALE = 1.3;
+
 /** The bar with a form's main buttons. It rides on top of the keyboard. */
 export default function Footer({ onLayout, children }) {
   const styles = useStyles();

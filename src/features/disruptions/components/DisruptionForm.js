@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
 import {
@@ -7,6 +7,7 @@ import {
   ChipGroup,
   DateField,
   Field,
+  FOOTER_FONT_SCALE,
   FormScreen,
   SegmentedControl,
   SpreadRow,
@@ -26,13 +27,17 @@ function AmountPreview({ amount }) {
   const { formatMoney } = useFormatters();
   return (
     <SpreadRow>
-      <View>
-        <Text variant="bodyStrong">{t("disruptions.addsToEarned")}</Text>
-        <Text variant="caption" color="textMuted">
+      <View style={styles.previewTexts}>
+        <Text variant="bodyStrong" maxFontSizeMultiplier={FOOTER_FONT_SCALE}>
+          {t("disruptions.addsToEarned")}
+        </Text>
+        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={FOOTER_FONT_SCALE}>
           {t("disruptions.paceUnchanged")}
         </Text>
       </View>
-      <Text variant="metric">{formatMoney(amount)}</Text>
+      <Text variant="metric" maxFontSizeMultiplier={FOOTER_FONT_SCALE}>
+        {formatMoney(amount)}
+      </Text>
     </SpreadRow>
   );
 }
@@ -113,3 +118,5 @@ export default function DisruptionForm({ disruptionId, disruption, date }) {
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({ previewTexts: { flex: 1, minWidth: "50%" } });

@@ -1,16 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { SpreadRow, Text, useFormatters } from "../../../components";
+import { FOOTER_FONT_SCALE, SpreadRow, Text, useFormatters } from "../../../components";
 import { calculateTargetMs } from "../../../domain/money";
 import { calculateTotalValue } from "../../../domain/runs";
 import { formatDuration } from "../../../helpers/durationFormat";
 
-// The footer stays above the keyboard, so its text has little room to grow.
-const MAX_FONT_SCALE = 1.3;
-
 function Total({ label, value, align }) {
-  const textProps = { align, maxFontSizeMultiplier: MAX_FONT_SCALE };
+  const textProps = { align, maxFontSizeMultiplier: FOOTER_FONT_SCALE };
   return (
     <View accessible role="group" aria-label={`${label}, ${value}`}>
       <Text variant="caption" color="textMuted" {...textProps}>
