@@ -43,6 +43,7 @@ const createPhoneProject = (platform, testMatch) => ({
 });
 
 module.exports = {
+  maxWorkers: "100%",
   testTimeout: 60_000,
   projects: [
     { ...commonOptions, displayName: "logic", testMatch: LOGIC_TESTS },

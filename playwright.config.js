@@ -13,7 +13,8 @@ function findChromium() {
 
 module.exports = defineConfig({
   fullyParallel: true,
-  workers: "100%",
+  // The tests mostly wait for animations, so two cores can carry this many.
+  workers: 4,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: "list",

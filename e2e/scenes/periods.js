@@ -29,6 +29,7 @@ export async function showComparison({ app, t, capture }) {
 }
 
 export async function showDay({ app, t, capture }) {
+  const startTime = t("fields.timePart", { label: t("segments.start") });
   const endTime = t("fields.timePart", { label: t("segments.end") });
   await app.openTab("period");
   await app.tapRow(/^\D*12\D*:/);
@@ -39,9 +40,11 @@ export async function showDay({ app, t, capture }) {
   await app.tapRow(endTime);
   await capture("segment-picker");
   await app.tapButton(t("common.done"));
+  await app.pickValue(startTime, "22:00");
+  await capture("segment-overnight");
   await app.dismissSheet();
   await app.tapRow(t("segments.add"));
-  await app.pickValue(t("fields.timePart", { label: t("segments.start") }), "13:00");
+  await app.pickValue(startTime, "13:00");
   await app.tapButton(t("common.save"));
   await capture("segment-overlap");
   await app.tapButton(t("segments.saveAnyway"));

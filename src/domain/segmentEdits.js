@@ -1,5 +1,5 @@
 import { removeById } from "./collections";
-import { getLocalInstant } from "./dates";
+import { addDays, getLocalInstant, mergePickedInstant, toLocalDate } from "./dates";
 import { MAX_SEGMENT_MS } from "./limits";
 import { getSegmentRange } from "./runs";
 import { clamp, containsInstant, floorToMinute, isOverlapping, MINUTE_MS } from "./time";
@@ -61,6 +61,15 @@ export function resolveSegmentEdit({ draft, run, nearbyRuns, now }) {
     overlappingRun:
       otherRuns.find(({ segments }) => findOverlappingSegment(segment, segments)) ?? null,
   };
+}
+
+/** Returns `draft` with its end on the following day if only that makes it valid, else null. */
+export function proposeOvernightDraft({ draft, run, now }) {
+  if (draft.end === null || draft.end > draft.start) return null;
+  const nextNoon = getLocalInstant(addDays(toLocalDate(draft.end), 1), 12);
+  const overnightDraft = { ...draft, end: mergePickedInstant(draft.end, nextNoon, "date") };
+  const { error } = resolveSegmentEdit({ draft: overnightDraft, run, nearbyRuns: [], now });
+  return error ? null : overnightDraft;
 }
 
 /** Proposes `{ start, end }` for untimed work on `day`: after the day's last segment, before `now`. */

@@ -56,6 +56,14 @@ describe("the segment editor", () => {
     expect(getButton("Save")).toBeDisabled();
   });
 
+  test("offers the next day for an end before the start of a night shift", async () => {
+    const app = await renderDay({ runs: [buildRun({ times: [["22:00", "23:00"]] })] });
+    await tapButton(/22:00 – 23:00/);
+    await pickTime(app, /^End time/, "05:00");
+    await tapButton("End on Jan 6 instead");
+    expect(screen.getByText("7:00 logged")).toBeOnTheScreen();
+  });
+
   test("drops the seconds of both ends", async () => {
     const app = await renderDay({ runs: [buildRun({ times: [["09:00:45", "17:00:10"]] })] });
     await tapButton(/09:00 – 17:00, 7:59/);

@@ -10,7 +10,7 @@ export default function IdleCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatTime } = useFormatters();
-  const hasJobs = useSelector((state) => selectJobs(state).length > 0);
+  const jobCount = useSelector(selectJobs).filter((job) => !job.archived).length;
   const lastFinish = useSelector(selectLastFinishToday);
   const heading = { icon: "timer-outline", title: t("today.noActiveJob") };
   const createJob = {
@@ -19,7 +19,7 @@ export default function IdleCard() {
   };
   const buildRun = { title: t("today.buildRun"), onPress: () => navigation.navigate("NewRun") };
 
-  if (!hasJobs) {
+  if (jobCount === 0) {
     return (
       <EmptyState {...heading} message={t("today.firstUseHint")}>
         <Button icon="add" {...createJob} />
@@ -29,7 +29,7 @@ export default function IdleCard() {
   }
   const message = lastFinish
     ? t("today.lastFinish", { time: formatTime(lastFinish) })
-    : t("today.idleHint");
+    : t("today.readyJobs", { count: jobCount });
   return (
     <Card>
       <CardHeading {...heading} message={message} />

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
 
 import {
+  Button,
   DateTimeField,
   FieldMessage,
   Grid,
@@ -12,8 +13,9 @@ import {
   useFormatters,
   useServices,
 } from "../../../components";
+import { toLocalDate } from "../../../domain/dates";
 import { calculateSegmentMs, getSegmentRange } from "../../../domain/runs";
-import { resolveSegmentEdit } from "../../../domain/segmentEdits";
+import { proposeOvernightDraft, resolveSegmentEdit } from "../../../domain/segmentEdits";
 import { formatDuration } from "../../../helpers/durationFormat";
 import { formatRunTitle, formatSegmentRange } from "../../../helpers/runText";
 import { loadRunsNear } from "../../../redux/thunks/history";
@@ -23,10 +25,11 @@ export default function SegmentSheet({ run, segment, onClose }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const now = useServices().clock.getNow();
-  const { formatTime } = useFormatters();
+  const { formatDate, formatTime } = useFormatters();
   const askConfirmation = useConfirmation();
   const [draft, setDraft] = useState(segment);
   const { error, segment: preview } = resolveSegmentEdit({ draft, run, nearbyRuns: [], now });
+  const overnightDraft = proposeOvernightDraft({ draft, run, now });
   const isNew = !run.segments.includes(segment);
   const isOpen = segment.end === null;
   const range = error?.conflict && formatSegmentRange(error.conflict, t, formatTime);
@@ -68,6 +71,17 @@ export default function SegmentSheet({ run, segment, onClose }) {
         error={error && t(`segments.errors.${error.code}`, { range })}
         hint={t("figures.loggedOf", { duration: formatDuration(calculateSegmentMs(preview, now)) })}
       />
+      {overnightDraft && (
+        <Button
+          variant="tint"
+          size="small"
+          icon="moon-outline"
+          title={t("segments.endNextDay", {
+            date: formatDate(toLocalDate(overnightDraft.end), "monthDay"),
+          })}
+          onPress={() => setDraft(overnightDraft)}
+        />
+      )}
       <Grid columnCount={2}>
         {!isNew && !isOpen && (
           <SubmitButton
