@@ -21,6 +21,7 @@ const commonOptions = {
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`,
     "/node_modules/react-native-reanimated/plugin/",
+    "/node_modules/react-native/Libraries/Renderer/implementations/",
     "/node_modules/@react-native/babel-preset/",
   ],
   setupFilesAfterEnv: ["<rootDir>/test/setup/runtime.js"],
