@@ -20,6 +20,9 @@ export async function showEmptyStates({ app, t, capture }) {
   await app.tapButton(t("common.back"));
   await app.tapRow(t("period.noWork"));
   await capture("day-empty");
+  await app.tapButton(t("day.addRun"));
+  await capture("builder-add-run");
+  await app.tapButton(t("common.close"));
   await app.tapButton(t("common.back"));
   await app.openTab("settings");
   await app.tapRow(t("components.title"));

@@ -69,6 +69,8 @@ export async function showStorageFailures({ app, t, capture }) {
   await app.tapTestId("period-previous");
   await app.tapRow(/^\D*22\D*:/);
   await capture("failure-history");
+  await app.tapButton(t("recovery.open"));
+  await capture("failure-recovery");
   await app.page.reload();
   await capture("failure-launch");
 }

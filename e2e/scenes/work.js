@@ -66,4 +66,6 @@ export async function showDisruption({ app, t, capture }) {
   await app.tapRow(t("disruptions.timerYesHint", { minutes: 45 }));
   await app.tapRow(t("timer.openRun", { title: "Gear" }));
   await capture("run-running");
+  await app.tapButton(t("builder.editTitle"));
+  await capture("builder-edit");
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { PixelRatio, View } from "react-native";
 import Sortable from "react-native-sortables";
 
 import {
@@ -15,6 +15,8 @@ import {
 import { calculateLineValue } from "../../../domain/runs";
 import { createUseStyles, radius, size, spacing } from "../../../theme";
 import RoundsStepper from "./RoundsStepper";
+
+const SHORT_NAME_LENGTH = 24;
 
 export default function RunLineRow({ entry, index, draft }) {
   const { t } = useTranslation();
@@ -53,7 +55,7 @@ export default function RunLineRow({ entry, index, draft }) {
         <Touchable
           label={`${t("builder.lineOptions", { name })}, ${value}`}
           onPress={handleOptionsPress}
-          style={styles.titles}
+          style={[styles.titles, name.length > SHORT_NAME_LENGTH && styles.longTitles]}
         >
           <Text variant="bodyStrong">{name}</Text>
           <Text variant="caption" color="textMuted">
@@ -91,7 +93,13 @@ const useStyles = createUseStyles((colors) => ({
     width: size.minTouchTarget,
     height: size.minTouchTarget,
   },
-  // On a narrow screen the stepper moves below a name that would have less room than this.
-  titles: { flexGrow: 1, flexBasis: 120, justifyContent: "center", paddingRight: spacing.sm },
+  // The stepper moves below a name that would have less room than this.
+  titles: {
+    flexGrow: 1,
+    flexBasis: 84 * PixelRatio.getFontScale(),
+    justifyContent: "center",
+    paddingRight: spacing.sm,
+  },
+  longTitles: { flexBasis: "70%" },
   error: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 }));

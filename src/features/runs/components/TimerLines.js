@@ -65,6 +65,12 @@ const useStyles = createUseStyles((colors) => ({
   },
   lines: { flex: 1, gap: spacing.xs },
   line: { rowGap: 0 },
-  title: { flexDirection: "row", flexGrow: 1, flexBasis: "60%", gap: spacing.xs },
+  title: {
+    flexDirection: "row",
+    alignItems: "baseline",
+    flexGrow: 1,
+    flexBasis: "60%",
+    gap: spacing.xs,
+  },
   rounds: { flexShrink: 0 },
 }));
