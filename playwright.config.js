@@ -14,7 +14,7 @@ function findChromium() {
 module.exports = defineConfig({
   fullyParallel: true,
   // The tests mostly wait for animations, so two cores can carry this many.
-  workers: 4,
+  workers: 5,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: "list",
@@ -26,7 +26,12 @@ module.exports = defineConfig({
     viewport: { width: 390, height: 844 },
     launchOptions: {
       executablePath: findChromium(),
-      args: ["--disable-quic", "--font-render-hinting=none"],
+      args: [
+        "--disable-gpu",
+        "--disable-quic",
+        "--font-render-hinting=none",
+        "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1",
+      ],
     },
   },
   projects: [
@@ -34,5 +39,8 @@ module.exports = defineConfig({
     { name: "screenshots", testDir: "e2e", testMatch: "screenshots.js" },
     { name: "bench", testDir: "bench", testMatch: "preview.js" },
   ],
-  webServer: { command: `npx sirv dev/dist --host 127.0.0.1 --port ${PORT} --quiet`, port: PORT },
+  webServer: {
+    command: `npx sirv dev/dist --host 127.0.0.1 --port ${PORT} --etag --quiet`,
+    port: PORT,
+  },
 });

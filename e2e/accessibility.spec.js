@@ -1,9 +1,9 @@
 import { expect } from "@playwright/test";
-import axe from "axe-core";
 
 import { declareSceneTests } from "./scenes";
 import { createSampleBackup } from "./support/backups";
 
+const AXE_PATH = require.resolve("axe-core/axe.min.js");
 const MIN_TARGET_SIZE = 48;
 
 async function listSeriousViolations() {
@@ -26,7 +26,7 @@ function listSmallTargets(minimumSize) {
 declareSceneTests({
   createBackup: createSampleBackup,
   async inspectState(page, name) {
-    if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
+    if (await page.evaluate(() => !window.axe)) await page.addScriptTag({ path: AXE_PATH });
     expect.soft(await page.evaluate(listSeriousViolations), name).toEqual([]);
     expect.soft(await page.evaluate(listSmallTargets, MIN_TARGET_SIZE), name).toEqual([]);
   },

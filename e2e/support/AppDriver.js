@@ -149,7 +149,9 @@ export default class AppDriver {
     await this.openBackupScreen();
     await this.pickBackupFile(text);
     await this.confirmRestore();
-    await this.page.reload();
+    await this.tapButton(this.t("common.back"));
+    await this.openTab("today");
+    await expect(this.getText(this.t("restore.doneToast"))).toBeHidden();
   }
 
   /** Resolves the text of the file that tapping the button `name` shares. */

@@ -15,10 +15,8 @@ function freezeDevClock(frozenAt) {
 export const test = baseTest.extend({
   async app({ page, locale, baseURL }, runTest) {
     const problems = [];
-    const isExternal = (url) => url.origin !== baseURL;
-    await page.route(isExternal, (route) => {
-      problems.push(`Request to ${route.request().url()}`);
-      return route.abort();
+    page.on("request", (request) => {
+      if (new URL(request.url()).origin !== baseURL) problems.push(`Request to ${request.url()}`);
     });
     page.on("websocket", (socket) => problems.push(`WebSocket to ${socket.url()}`));
     page.on("pageerror", (error) => problems.push(error.stack));
