@@ -14,7 +14,7 @@ function findChromium() {
 module.exports = defineConfig({
   fullyParallel: true,
   // The tests mostly wait for animations, so two cores can carry this many.
-  workers: 5,
+  workers: 4,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: "list",

@@ -3,5 +3,5 @@ module.exports = {
   slug: "piecewise-preview",
   platforms: ["web"],
   userInterfaceStyle: "automatic",
-  web: { output: "single", favicon: "../assets/icon.png" },
+  web: { output: "single" },
 };
