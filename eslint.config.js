@@ -6,14 +6,14 @@ const expoConfig = require("eslint-config-expo/flat");
 const prettierConfig = require("eslint-config-prettier/flat");
 const globals = require("globals");
 
-// The directories of src/ that each directory may import, besides itself.
+// The entries of src/ that each directory may import, besides itself.
 const ALLOWED_IMPORTS = {
-  navigators: ["screens", "features", "redux", "components", "theme"],
+  navigators: ["screens", "features", "redux", "components", "theme", "deepLinks.js"],
   screens: ["features", "redux", "components", "helpers", "domain", "theme"],
   features: ["redux", "components", "helpers", "domain", "theme", "locales"],
   redux: ["helpers", "domain"],
   components: ["helpers", "domain", "theme"],
-  services: ["domain", "theme"],
+  services: ["domain", "theme", "deepLinks.js"],
   helpers: ["domain"],
   domain: [],
 };

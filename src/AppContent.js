@@ -49,8 +49,9 @@ export default function AppContent() {
   }, [isSettled]);
 
   if (!isSettled) return <Screen />;
-  if (status !== "ready")
+  if (status !== "ready") {
     return <FailureScreen reason={status} onRetry={() => dispatch(launchApp())} />;
+  }
   return (
     <ErrorBoundary Fallback={RenderFailureScreen}>
       <LoadedApp />

@@ -10,7 +10,7 @@ import { files } from "./files";
 
 const SLOW_READ_MS = 3000;
 
-const waitFor = (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs));
+const waitForDelay = (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs));
 
 const liveActivity = {
   async start(state) {
@@ -27,7 +27,7 @@ const liveActivity = {
 const purchase = {
   async purchaseSupport() {
     const { purchaseOutcome, purchaseDelayMs } = getDevState();
-    await waitFor(purchaseDelayMs);
+    await waitForDelay(purchaseDelayMs);
     return purchaseOutcome;
   },
   // This store answers every purchase through its call.
@@ -39,7 +39,7 @@ const withFaults = (storage) => ({
   ...storage,
   async getMany(keys) {
     if (getDevState().areReadsFailing) throw new Error("areReadsFailing is set");
-    if (getDevState().areReadsSlow) await waitFor(SLOW_READ_MS);
+    if (getDevState().areReadsSlow) await waitForDelay(SLOW_READ_MS);
     return storage.getMany(keys);
   },
   async setMany(textsByKey) {

@@ -11,7 +11,7 @@ const NAME_PADDING = " växellådshus med förstärkta infästningsöron och gä
 const scaleAmount = (amount) => multiplyAmount(amount, AMOUNT_FACTOR);
 const lengthenName = (name) => (name + NAME_PADDING).slice(0, 60).trim();
 
-const stressLine = (line) => ({
+const toStressLine = (line) => ({
   ...line,
   jobNameSnapshot: lengthenName(line.jobNameSnapshot),
   valuePerRoundSnapshot: scaleAmount(line.valuePerRoundSnapshot),
@@ -33,7 +33,7 @@ export function createStressBackup() {
       name: lengthenName(job.name),
       valuePerRound: scaleAmount(job.valuePerRound),
     })),
-    runs: runs.map((run) => withLines(run, run.lines.map(stressLine))),
+    runs: runs.map((run) => withLines(run, run.lines.map(toStressLine))),
     payComponents: payComponents.map((component) => ({
       ...component,
       name: lengthenName(component.name),

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { clamp } from "../domain/time";
+import { clamp } from "../domain/clamp";
 import { radius, useColors } from "../theme";
 
 export default function ProgressBar({ fraction, color, trackColor, ...props }) {

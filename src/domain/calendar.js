@@ -1,7 +1,8 @@
 // A calendar is `{ periodAnchor, dayStartHour, closedPeriods }`, with `closedPeriods` in date order.
 // A period is `{ start, end, startsAt, endsAt, days, snapshot }`, a day `{ date, startsAt, endsAt }`.
+import { clamp } from "./clamp";
 import { addDays, countDaysBetween, getLocalInstant, getWorkDate, listDates } from "./dates";
-import { clamp, containsInstant } from "./time";
+import { containsInstant } from "./time";
 
 export const PERIOD_DAY_COUNT = 14;
 

@@ -1,6 +1,7 @@
+import { clamp } from "./clamp";
 import { MAX_SEGMENT_MS } from "./limits";
 import { calculateRunFigures, getOpenSegment } from "./runs";
-import { clamp, floorToMinute, HOUR_MS, MINUTE_MS } from "./time";
+import { floorToMinute, HOUR_MS, MINUTE_MS } from "./time";
 
 const PROMPT_INTERVAL_MS = 12 * HOUR_MS;
 

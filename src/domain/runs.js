@@ -25,7 +25,9 @@ export const isRunning = (run) => run.state === "running";
 
 export const isFinished = (run) => run.state === "finished";
 
-export const isEnded = (run) => isFinished(run) || run.state === "cancelled";
+export const isCancelled = (run) => run.state === "cancelled";
+
+export const isEnded = (run) => isFinished(run) || isCancelled(run);
 
 export const getOpenSegment = (run) => run.segments.find((segment) => segment.end === null) ?? null;
 

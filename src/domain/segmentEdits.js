@@ -1,8 +1,9 @@
+import { clamp } from "./clamp";
 import { removeById } from "./collections";
 import { addDays, getLocalInstant, mergePickedInstant, toLocalDate } from "./dates";
 import { MAX_SEGMENT_MS } from "./limits";
 import { getSegmentRange } from "./runs";
-import { clamp, containsInstant, floorToMinute, isOverlapping, MINUTE_MS } from "./time";
+import { containsInstant, floorToMinute, isOverlapping, MINUTE_MS } from "./time";
 
 const DEFAULT_SHIFT_START_HOUR = 7;
 

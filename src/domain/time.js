@@ -3,8 +3,6 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-export const clamp = (value, minimum, maximum) => Math.min(Math.max(value, minimum), maximum);
-
 export const floorToMinute = (instant) => Math.floor(instant / MINUTE_MS) * MINUTE_MS;
 
 /** Rounds halves away from zero, and never returns -0. */

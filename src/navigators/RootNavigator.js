@@ -8,13 +8,11 @@ import { useEffect, useMemo } from "react";
 import { Linking } from "react-native";
 
 import { createShowTabAction, SheetProvider } from "../components";
+import { TODAY_URL } from "../deepLinks";
 import { WriteFailureBanner } from "../features/backup";
 import { TourProvider } from "../features/tour";
 import { useColors, useSchemeName } from "../theme";
 import StackNavigator from "./StackNavigator";
-
-// The link that a tap on the live activity opens. A cold start shows Today anyway.
-const TODAY_URL = "piecewise://today";
 
 function useNavigationTheme() {
   const baseTheme = useSchemeName() === "dark" ? DarkTheme : DefaultTheme;
@@ -29,6 +27,7 @@ export default function RootNavigator() {
   const navigationRef = useNavigationContainerRef();
   const theme = useNavigationTheme();
 
+  // A cold start shows Today anyway, so the initial URL needs no handling.
   useEffect(() => {
     const subscription = Linking.addEventListener("url", ({ url }) => {
       if (url === TODAY_URL) navigationRef.dispatch(createShowTabAction("Today"));

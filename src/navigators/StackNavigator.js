@@ -1,7 +1,6 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useReducedMotion } from "react-native-reanimated";
 
-import { DeferredContent } from "../components";
 import AddRunScreen from "../screens/AddRunScreen";
 import BackupScreen from "../screens/BackupScreen";
 import CurrencyScreen from "../screens/CurrencyScreen";
@@ -20,12 +19,10 @@ import RecoveryScreen from "../screens/RecoveryScreen";
 import RunDetailScreen from "../screens/RunDetailScreen";
 import SetupScreen from "../screens/SetupScreen";
 import TargetWageScreen from "../screens/TargetWageScreen";
+import { renderDeferred, renderImmediately } from "./screenLayouts";
 import TabNavigator from "./TabNavigator";
 
 const Stack = createNativeStackNavigator();
-
-const renderDeferred = ({ children }) => <DeferredContent>{children}</DeferredContent>;
-const renderAtOnce = ({ children }) => children;
 
 export default function StackNavigator() {
   const isMotionReduced = useReducedMotion();
@@ -36,7 +33,7 @@ export default function StackNavigator() {
   };
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderDeferred}>
-      <Stack.Screen name="Tabs" component={TabNavigator} layout={renderAtOnce} />
+      <Stack.Screen name="Tabs" component={TabNavigator} layout={renderImmediately} />
       <Stack.Screen name="Backup" component={BackupScreen} />
       <Stack.Screen name="DayDetail" component={DayDetailScreen} />
       <Stack.Screen name="PayComponents" component={PayComponentsScreen} />

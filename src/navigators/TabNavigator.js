@@ -1,15 +1,14 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
-import { DeferredContent } from "../components";
 import JobsScreen from "../screens/JobsScreen";
 import PeriodScreen from "../screens/PeriodScreen";
 import SettingsScreen from "../screens/SettingsScreen";
 import TodayScreen from "../screens/TodayScreen";
+import { renderDeferred } from "./screenLayouts";
 import TabBar from "./TabBar";
 
 const Tabs = createBottomTabNavigator();
 
-const renderDeferred = ({ children }) => <DeferredContent>{children}</DeferredContent>;
 const renderTabBar = (props) => <TabBar {...props} />;
 
 export default function TabNavigator() {

@@ -1,57 +1,8 @@
-import { useTranslation } from "react-i18next";
-import { useDispatch } from "react-redux";
-import * as v from "valibot";
-
-import {
-  AmountField,
-  FormScreen,
-  ListRow,
-  RowGroup,
-  SubmitButton,
-  useEditedRecord,
-  useFieldSchemas,
-  useFormatters,
-  useScreenForm,
-} from "../components";
-import { MAX_PAID_AMOUNT } from "../domain/limits";
+import { useEditedRecord } from "../components";
+import { PayslipForm } from "../features/periods";
 import { selectElapsedSnapshot } from "../redux/selectors/periods";
-import { savePaidAmount } from "../redux/thunks/closedPeriods";
 
 export default function PayslipScreen({ route }) {
-  const { periodStart } = route.params;
-  const { t } = useTranslation();
-  const dispatch = useDispatch();
-  const { formatAmountInput, formatDateRange, formatMoney } = useFormatters();
-  const { record: snapshot } = useEditedRecord(periodStart, selectElapsedSnapshot);
-  const { createAmount } = useFieldSchemas();
-  const { control, handleSubmit, closeScreen } = useScreenForm(
-    v.object({ paidAmount: createAmount({ maximum: MAX_PAID_AMOUNT, isZeroAllowed: true }) }),
-    { paidAmount: formatAmountInput(snapshot.paidAmount) },
-  );
-
-  async function saveAndClose({ paidAmount }) {
-    await dispatch(savePaidAmount({ periodStart, paidAmount }));
-    closeScreen();
-  }
-
-  const deleteAction = { label: t("payday.remove"), onPress: () => saveAndClose({}) };
-  return (
-    <FormScreen
-      title={t("payday.title")}
-      subtitle={formatDateRange(snapshot)}
-      deleteAction={snapshot.paidAmount !== undefined && deleteAction}
-      footer={<SubmitButton title={t("common.save")} onPress={handleSubmit(saveAndClose)} />}
-    >
-      <AmountField
-        control={control}
-        name="paidAmount"
-        label={t("payday.amount")}
-        hint={t("payday.hint")}
-        autoFocus
-      />
-      <RowGroup>
-        <ListRow title={t("payday.earned")} value={formatMoney(snapshot.earned)} />
-      </RowGroup>
-    </FormScreen>
-  );
+  const { record } = useEditedRecord(route.params.periodStart, selectElapsedSnapshot);
+  return <PayslipForm snapshot={record} />;
 }

@@ -8,7 +8,7 @@ import {
   openTab,
   queryButton,
   tapButton,
-  tapButtonTwiceAtOnce,
+  tapButtonTwiceInOneTick,
   tapControl,
   typeText,
 } from "../support/user";
@@ -42,7 +42,7 @@ test("a saved job is listed with its value and target time", async () => {
 test("tapping Save twice adds one job", async () => {
   const app = await renderJobs({ jobs: [] });
   await fillNewJob("Valve", "10");
-  await tapButtonTwiceAtOnce("Save job");
+  await tapButtonTwiceInOneTick("Save job");
   expect((await app.readData()).jobs).toHaveLength(1);
 });
 

@@ -7,19 +7,19 @@ import { buildQueuedRun, buildRun, buildRunningRun, parseTime } from "../support
 import { renderApp, runTimers, settleApp } from "../support/renderApp";
 import { openSetting, openTab, tapButton, tapControl } from "../support/user";
 
-/** Returns the methods called since the last time it was asked. */
-const takeMethods = (app) => app.liveActivity.calls.splice(0).map(({ method }) => method);
+/** Returns the method names of the recorded calls, and clears the record. */
+const drainCalledMethods = (app) => app.liveActivity.calls.splice(0).map(({ method }) => method);
 
 const getLastState = (app) => app.liveActivity.calls.at(-1).state;
 
 async function renderRunningApp() {
   const app = await renderApp({ now: "10:12", runs: [buildRunningRun(), buildQueuedRun()] });
-  expect(takeMethods(app)).toEqual(["start"]);
+  expect(drainCalledMethods(app)).toEqual(["start"]);
   return app;
 }
 
 test("a launch without an active run ends any activity left behind", async () => {
-  expect(takeMethods(await renderApp())).toEqual(["end"]);
+  expect(drainCalledMethods(await renderApp())).toEqual(["end"]);
 });
 
 test("Start sends worked time, estimated finish and period balance at once", async () => {
@@ -64,14 +64,14 @@ test("a change after a quiet minute is sent at once, and time alone sends nothin
   const app = await renderRunningApp();
   await runTimers(180_000);
   await tapButton("Pause");
-  expect(takeMethods(app)).toEqual(["update"]);
+  expect(drainCalledMethods(app)).toEqual(["update"]);
 });
 
 test("a pending update is sent when the app leaves the foreground", async () => {
   const app = await renderRunningApp();
   await tapButton("Pause");
   await app.setForeground(false);
-  expect(takeMethods(app)).toEqual(["update"]);
+  expect(drainCalledMethods(app)).toEqual(["update"]);
 });
 
 test.each([[["Finish"]], [["Park"]], [["Cancel", "Cancel run"]], [["Pause", "Finish"]]])(
@@ -80,9 +80,9 @@ test.each([[["Finish"]], [["Park"]], [["Cancel", "Cancel run"]], [["Pause", "Fin
     const app = await renderRunningApp();
     await runTimers(5000);
     for (const name of buttonNames) await tapButton(name);
-    expect(takeMethods(app)).toEqual(["end"]);
+    expect(drainCalledMethods(app)).toEqual(["end"]);
     await runTimers(60_000);
-    expect(takeMethods(app)).toEqual([]);
+    expect(drainCalledMethods(app)).toEqual([]);
   },
 );
 
@@ -90,13 +90,13 @@ test("switching to another run replaces the activity at once", async () => {
   const app = await renderRunningApp();
   await tapButton("Start Bracket × 1");
   await tapButton(/^Park it/);
-  expect(takeMethods(app)).toEqual(["end", "start"]);
+  expect(drainCalledMethods(app)).toEqual(["end", "start"]);
 });
 
 test("returning after the 8-hour expiry starts it again", async () => {
   const app = await renderRunningApp();
   await app.returnAt("18:30");
-  expect(takeMethods(app)).toEqual(["start"]);
+  expect(drainCalledMethods(app)).toEqual(["start"]);
 });
 
 test("the switch in Settings ends and starts it", async () => {
@@ -104,7 +104,7 @@ test("the switch in Settings ends and starts it", async () => {
   await openTab("Settings");
   await tapControl("switch", "Live activity");
   await tapControl("switch", "Live activity");
-  expect(takeMethods(app)).toEqual(["end", "start"]);
+  expect(drainCalledMethods(app)).toEqual(["end", "start"]);
 });
 
 describe("when the system has disabled it", () => {

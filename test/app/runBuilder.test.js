@@ -7,7 +7,7 @@ import {
   listLabels,
   queryButton,
   tapButton,
-  tapButtonTwiceAtOnce,
+  tapButtonTwiceInOneTick,
   typeText,
 } from "../support/user";
 
@@ -75,7 +75,7 @@ test("Queue lists the run on Today without starting it", async () => {
 
 test("tapping Start now twice starts one run", async () => {
   const app = await renderBuilder();
-  await tapButtonTwiceAtOnce("Start now");
+  await tapButtonTwiceInOneTick("Start now");
   expect((await app.readData()).runs).toHaveLength(1);
   expect(screen.getByText("Running")).toBeOnTheScreen();
 });

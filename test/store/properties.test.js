@@ -109,8 +109,9 @@ test("every stored snapshot equals one computed from all records", () =>
 test("a job counts as used exactly when a stored run has a line of it", () =>
   assertAfterSequences(7, ({ state, data }) => {
     const usedJobIds = new Set(data.runs.flatMap((run) => run.lines.map((line) => line.jobId)));
-    for (const job of data.jobs)
+    for (const job of data.jobs) {
       expect(selectIsJobUsed(state, job.id)).toBe(usedJobIds.has(job.id));
+    }
   }));
 
 test("any reachable state backs up and restores on a new phone to the same records", () =>

@@ -111,7 +111,7 @@ const ACTIONS = {
   setClockBack: ({ size }) => shiftClock(-size * size * 2000),
 };
 
-// `playSequence` itself performs undo and travel. A repeated name is drawn more often.
+// `runSequence` itself performs undo and travel. A repeated name is drawn more often.
 const ACTION_NAMES = [...Object.keys(ACTIONS), "undo", "travel", "start", "finish", "waitDays"];
 
 const actionSequence = fc.array(
@@ -119,7 +119,7 @@ const actionSequence = fc.array(
   { minLength: 1, maxLength: 50, size: "max" },
 );
 
-async function playSequence(actions, afterAction) {
+async function runSequence(actions, afterAction) {
   setTimeZone();
   let store = await setUpStore();
   let lastChange = null;
@@ -144,7 +144,7 @@ async function playSequence(actions, afterAction) {
 export const assertForActionSequences = ({ seed, afterAction, afterSequence }) =>
   fc.assert(
     fc.asyncProperty(actionSequence, async (actions) => {
-      const store = await playSequence(actions, afterAction);
+      const store = await runSequence(actions, afterAction);
       await afterSequence?.(store);
     }),
     { seed, numRuns: Number(process.env.PROPERTY_RUN_COUNT ?? 15) },

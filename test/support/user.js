@@ -40,7 +40,7 @@ export async function doubleTapButton(name, secondName = name) {
 }
 
 /** For a button that closes its screen, which in tests is gone before a later second tap. */
-export async function tapButtonTwiceAtOnce(name) {
+export async function tapButtonTwiceInOneTick(name) {
   const button = getButton(name);
   await act(async () => {
     fireEvent.press(button);

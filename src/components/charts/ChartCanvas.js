@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 
-import { clamp } from "../../domain/time";
+import { clamp } from "../../domain/clamp";
 import useLayoutSize from "../hooks/useLayoutSize";
 
 /**

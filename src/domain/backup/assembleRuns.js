@@ -1,5 +1,5 @@
 import { sortBy } from "../collections";
-import { isFinished, isRunning } from "../runs";
+import { isCancelled, isFinished, isRunning } from "../runs";
 import BackupError from "./BackupError";
 
 const formatInstant = (instant) => new Date(instant).toISOString();
@@ -25,14 +25,13 @@ const toRunLine = ({ id, jobId, jobNameSnapshot, valuePerRoundSnapshot, rounds }
 });
 
 function normalizeRun(run) {
-  const isCancelled = run.state === "cancelled";
   const lines = sortBy(run.lines, (line) => line.order).map(toRunLine);
   return {
     ...run,
     finishedAt: isFinished(run) ? run.finishedAt : null,
     totalValue: isFinished(run) ? run.totalValue : null,
-    lines: isCancelled ? [] : lines,
-    segments: isCancelled ? [] : sortBy(run.segments, (segment) => segment.start),
+    lines: isCancelled(run) ? [] : lines,
+    segments: isCancelled(run) ? [] : sortBy(run.segments, (segment) => segment.start),
   };
 }
 

@@ -1,5 +1,6 @@
 import { getDayOfInstant } from "../calendar";
 import { findEarliestDate } from "../closing";
+import { isCancelled } from "../runs";
 
 function findLatestDate({ runs, disruptions }, calendar) {
   const latestInstant = runs.reduce(
@@ -18,7 +19,7 @@ export function summarizeData(data) {
     firstDate: findEarliestDate(data, calendar),
     lastDate: findLatestDate(data, calendar),
     jobCount: data.jobs.length,
-    runCount: data.runs.filter((run) => run.state !== "cancelled").length,
+    runCount: data.runs.filter((run) => !isCancelled(run)).length,
     disruptionCount: data.disruptions.length,
     closedPeriodCount: data.closedPeriods.length,
   };

@@ -1,3 +1,5 @@
+export { default as DayFigures } from "./components/DayFigures";
+export { default as PayslipForm } from "./components/PayslipForm";
 export { default as PeriodBalanceButton } from "./components/PeriodBalanceButton";
 export { default as PeriodDetails } from "./components/PeriodDetails";
 export { default as PeriodFigures } from "./components/PeriodFigures";

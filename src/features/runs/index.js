@@ -1,5 +1,5 @@
 export { default as ActiveRunPanel } from "./components/ActiveRunPanel";
-export { default as DayRunCard } from "./components/DayRunCard";
+export { default as DayRunList } from "./components/DayRunList";
 export { default as FinishedRunRows } from "./components/FinishedRunRows";
 export { default as HistoryStatus } from "./components/HistoryStatus";
 export { default as IdleCard } from "./components/IdleCard";

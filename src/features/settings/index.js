@@ -1,3 +1,4 @@
+export { default as DayStartForm } from "./components/DayStartForm";
 export { default as LocaleProvider } from "./components/LocaleProvider";
 export { default as PaySettingsForm } from "./components/PaySettingsForm";
 export { default as PaySettingsRows } from "./components/PaySettingsRows";

@@ -1,7 +1,7 @@
 // Validated reads, and the write that replaces everything.
 import * as v from "valibot";
 
-import { splitIntoBatches } from "../../domain/collections";
+import { forEachBatch } from "./batches";
 import {
   COLLECTION_KEYS,
   COLLECTION_SCHEMAS,
@@ -14,17 +14,6 @@ import {
 } from "./storageFormat";
 import StoredDataError from "./StoredDataError";
 import { readTexts, serializeEntries } from "./valueParts";
-
-const KEYS_PER_BATCH = 100;
-
-/** Calls `processBatch` on batches of `items`, and awaits `reportProgress(fraction)` after each. */
-export async function forEachBatch(items, processBatch, reportProgress) {
-  const batches = splitIntoBatches(items, KEYS_PER_BATCH);
-  for (const [batchIndex, batch] of batches.entries()) {
-    await processBatch(batch);
-    await reportProgress?.((batchIndex + 1) / batches.length);
-  }
-}
 
 function parseValue(key, text, schema) {
   const result = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), text, { abortEarly: true });

@@ -1,7 +1,7 @@
 // A safety copy is a key-by-key copy of the main storage, kept in a second database under a prefix
 // of its own. A restore commits the copy's id with the restored data, so an interrupted restore
 // leaves the previous copy in force.
-import { forEachBatch } from "./repository";
+import { forEachBatch } from "./batches";
 
 const toPrefix = (copyId) => `${copyId}:`;
 

@@ -1,7 +1,8 @@
 // A commit does all of its reading against a preview of the next state, then dispatches in one tick.
 // So a failed read changes nothing, and records and snapshots reach storage in one transaction.
 import { getDayOfInstant, getPeriodOfDate } from "../../domain/calendar";
-import { findEarliestDate, listAddedRecords, listStaleSnapshots } from "../../domain/closing";
+import { findEarliestDate } from "../../domain/closing";
+import { listAddedRecords, listStaleSnapshots } from "../../domain/recordChanges";
 import { isEnded } from "../../domain/runs";
 import { recordsChanged } from "../actions";
 import { readEndedRuns } from "../persistence/repository";

@@ -1,6 +1,6 @@
 import { findById } from "../../domain/collections";
 import { withLines, withoutSegment, withSegment } from "../../domain/runEdits";
-import { isFinished } from "../../domain/runs";
+import { isCancelled, isFinished } from "../../domain/runs";
 import { toFinished, toReinstated, toReopened } from "../../domain/runTransitions";
 import { findOverlappingSegment } from "../../domain/segmentEdits";
 import { selectRun } from "../selectors/runs";
@@ -26,7 +26,7 @@ export const saveFinishTime = createCommand((context, { runId, finishedAt }) =>
 /** Adds or replaces `segment`. Changes nothing when it overlaps another segment of the run. */
 export const saveSegment = createCommand((context, { runId, segment }) =>
   commitRun(context, runId, (run) =>
-    findOverlappingSegment(segment, run.segments) || run.state === "cancelled"
+    findOverlappingSegment(segment, run.segments) || isCancelled(run)
       ? run
       : withSegment(run, segment),
   ),

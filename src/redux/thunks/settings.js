@@ -1,4 +1,4 @@
-import { withDayStartHour, withPeriodAnchor } from "../../domain/closing";
+import { withDayStartHour, withPeriodAnchor } from "../../domain/calendarChanges";
 import { getPayTerms } from "../../domain/pay";
 import { hasElapsed } from "../../domain/snapshots";
 import { selectCalendar } from "../selectors/periods";

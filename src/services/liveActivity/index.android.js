@@ -1,8 +1,8 @@
 import { Platform } from "react-native";
 
 import { OngoingNotification } from "../../../modules/ongoing-notification";
+import { TODAY_URL } from "../../deepLinks";
 import { liveActivityColors } from "../../theme/colors";
-import { TODAY_URL } from "./deepLink";
 
 const NOTIFICATION_PERMISSION_API_LEVEL = 33;
 

@@ -1,7 +1,7 @@
 import { createLiveActivity as createActivityFactory } from "expo-widgets";
 
+import { TODAY_URL } from "../../deepLinks";
 import { liveActivityColors } from "../../theme/colors";
-import { TODAY_URL } from "./deepLink";
 import { RunActivityLayout } from "./RunActivityLayout";
 
 const ACTIVITY_NAME = "RunActivity";

@@ -3,15 +3,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import {
-  ChoiceSheet,
   Column,
   EmptyState,
-  IconButton,
   RowGroupItem,
   ScreenList,
   SearchField,
   SegmentedControl,
-  useOpenSheet,
 } from "../../../components";
 import { sortBy } from "../../../domain/collections";
 import { spacing } from "../../../theme";
@@ -19,36 +16,7 @@ import { HistoryStatus } from "../../runs";
 import useJobSearch from "../hooks/useJobSearch";
 import useJobStats from "../hooks/useJobStats";
 import JobRow from "./JobRow";
-
-function SortButton({ isByWage, onChange }) {
-  const { t } = useTranslation();
-  const openSheet = useOpenSheet();
-
-  async function handlePress() {
-    const choice = await openSheet(ChoiceSheet, {
-      title: t("jobs.sort"),
-      choices: [
-        { value: false, icon: "text-outline", title: t("jobs.sortByName") },
-        {
-          value: true,
-          icon: "trending-up",
-          title: t("jobs.sortByWage"),
-          subtitle: t("jobs.sortByWageHint"),
-        },
-      ],
-    });
-    onChange(choice ?? isByWage);
-  }
-
-  return (
-    <IconButton
-      icon="swap-vertical"
-      tone={isByWage ? "primary" : "surface"}
-      label={`${t("jobs.sort")}, ${isByWage ? t("jobs.sortByWage") : t("jobs.sortByName")}`}
-      onPress={handlePress}
-    />
-  );
-}
+import SortButton from "./SortButton";
 
 function NoJobs({ query, isArchived }) {
   const { t } = useTranslation();

@@ -5,10 +5,7 @@ import * as v from "valibot";
 
 import {
   AmountField,
-  Field,
   FormScreen,
-  Icon,
-  ListRow,
   RowGroup,
   SubmitButton,
   TextField,
@@ -19,33 +16,8 @@ import {
   useScreenForm,
 } from "../../../components";
 import { MAX_PAY_AMOUNT } from "../../../domain/limits";
-import { PAY_COMPONENT_TYPES } from "../../../domain/pay";
 import { deletePayComponent, savePayComponent } from "../../../redux/thunks/payComponents";
-
-function TypeField({ value, onChange }) {
-  const { t } = useTranslation();
-  return (
-    <Field label={t("fields.type")}>
-      <RowGroup>
-        {PAY_COMPONENT_TYPES.map((type) => (
-          <ListRow
-            key={type}
-            title={t(`components.types.${type}`)}
-            touchableProps={{ role: "radio", "aria-checked": type === value }}
-            trailing={
-              <Icon
-                name={type === value ? "checkmark-circle" : "ellipse-outline"}
-                color={type === value ? "primaryText" : "textMuted"}
-                size={24}
-              />
-            }
-            onPress={() => onChange(type)}
-          />
-        ))}
-      </RowGroup>
-    </Field>
-  );
-}
+import TypeField from "./TypeField";
 
 /**
  * Edits `component`, or creates `componentId` when that is null. With `closedPeriod` the component

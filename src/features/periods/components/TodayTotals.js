@@ -2,12 +2,12 @@ import { useTranslation } from "react-i18next";
 
 import { Grid, StatTile, useFormatters } from "../../../components";
 import { formatDuration } from "../../../helpers/durationFormat";
-import usePeriodSummary from "../hooks/usePeriodSummary";
+import useDayFigures from "../hooks/useDayFigures";
 
 export default function TodayTotals({ todayDate }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const day = usePeriodSummary(todayDate).days.find(({ date }) => date === todayDate);
+  const day = useDayFigures(todayDate);
   return (
     <Grid columnCount={2}>
       <StatTile label={t("today.earned")} value={formatMoney(day.earned)} />

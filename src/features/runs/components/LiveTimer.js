@@ -15,14 +15,7 @@ export default function LiveTimer({ run, targetMs }) {
   const minutes = Math.floor((loggedMs % HOUR_MS) / MINUTE_MS);
   return (
     <View accessible role="timer" aria-label={t("timer.spokenTime", { hours, minutes })}>
-      <Text
-        aria-hidden
-
-        variant="timer"
-        color="onPrimary"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
+      <Text aria-hidden variant="timer" color="onPrimary" numberOfLines={1} adjustsFontSizeToFit>
         {formatTimer(loggedMs)}
       </Text>
       <ProgressBar

@@ -32,7 +32,7 @@ function BalancePill({ balanceMs }) {
   );
 }
 
-function Fact({ label, value }) {
+function LabelledValue({ label, value }) {
   return (
     <Text color="onPrimary">
       {label}{" "}
@@ -54,7 +54,7 @@ function FinishEstimate({ balanceMs, now }) {
     );
   }
   const value = formatEstimatedFinish({ remainingMs: balanceMs, now }, t, formatTime);
-  return <Fact label={t("timer.estimatedFinish")} value={value} />;
+  return <LabelledValue label={t("timer.estimatedFinish")} value={value} />;
 }
 
 export default function TimerCard({ run }) {
@@ -77,7 +77,7 @@ export default function TimerCard({ run }) {
       </SpreadRow>
       <LiveTimer run={run} targetMs={targetMs} />
       <SpreadRow>
-        <Fact label={t("figures.target")} value={formatDuration(targetMs)} />
+        <LabelledValue label={t("figures.target")} value={formatDuration(targetMs)} />
         {balanceMs !== null && <FinishEstimate balanceMs={balanceMs} now={now} />}
       </SpreadRow>
       <TimerLines run={run} />

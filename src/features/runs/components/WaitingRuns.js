@@ -1,26 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 
-import { Button, ListRow, RowGroup, Section } from "../../../components";
+import { RowGroup, Section } from "../../../components";
 import { calculateLoggedMs } from "../../../domain/runs";
 import { formatRunTitle } from "../../../helpers/runText";
 import { selectWaitingRuns } from "../../../redux/selectors/runs";
-import { spacing } from "../../../theme";
 import { TourTarget, useTour } from "../../tour";
 import useStartRun from "../hooks/useStartRun";
+import ExampleRunSection from "./ExampleRunSection";
 import RunListRow from "./RunListRow";
+import StartButton from "./StartButton";
 
 const SECTION_STATES = ["paused", "parked", "queued"];
-
-function StartButton({ isTourTarget, ...props }) {
-  return (
-    <TourTarget name={isTourTarget ? "startButton" : null}>
-      <Button size="small" icon="play" style={styles.startButton} {...props} />
-    </TourTarget>
-  );
-}
 
 function WaitingRunRow({ run, isTourTarget }) {
   const { t } = useTranslation();
@@ -48,24 +40,6 @@ function WaitingRunRow({ run, isTourTarget }) {
   );
 }
 
-/** Stands in for a queued run during the tour, whose overlay takes every touch. */
-function ExampleSection() {
-  const { t } = useTranslation();
-  return (
-    <Section title={t("runs.state.queued")}>
-      <RowGroup>
-        <TourTarget name="runList">
-          <ListRow
-            title={t("tour.exampleRun")}
-            subtitle={t("tour.example")}
-            action={<StartButton isTourTarget title={t("timer.start")} focusable={false} />}
-          />
-        </TourTarget>
-      </RowGroup>
-    </Section>
-  );
-}
-
 export default function WaitingRuns() {
   const { t } = useTranslation();
   const { step: tourStep } = useTour();
@@ -85,11 +59,7 @@ export default function WaitingRuns() {
           </RowGroup>
         </Section>
       ))}
-      {tourStep?.needsQueuedRun && !firstQueuedRun && <ExampleSection />}
+      {tourStep?.needsQueuedRun && !firstQueuedRun && <ExampleRunSection />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  startButton: { paddingLeft: spacing.md, paddingRight: spacing.lg },
-});

@@ -3,7 +3,7 @@ import { AccessibilityInfo } from "react-native";
 import { useStore } from "react-redux";
 
 import { showToast, useConfirmation, useFormatters, useServices } from "../../../components";
-import { calculateLoggedMs, calculateRunFigures } from "../../../domain/runs";
+import { calculateLoggedMs, calculateRunFigures, isFinished } from "../../../domain/runs";
 import { formatDuration } from "../../../helpers/durationFormat";
 import { formatRunBalance, formatRunTitle } from "../../../helpers/runText";
 import { selectRunTargetWage } from "../../../redux/selectors/periods";
@@ -39,7 +39,7 @@ export default function useRunActions(run) {
     const change = await dispatch(command);
     if (!change) return;
     haptics.playImpact();
-    if (change.after.state === "finished") showFinishToast(change);
+    if (isFinished(change.after)) showFinishToast(change);
     else AccessibilityInfo.announceForAccessibility(t(`runs.state.${change.after.state}`));
   }
 

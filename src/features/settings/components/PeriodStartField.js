@@ -10,9 +10,9 @@ export default function PeriodStartField({ date, preview, onChange }) {
   const { formatDateRange } = useFormatters();
   const todayDate = useSelector(selectToday).date;
   const rows = [
-    ...preview.closingPeriods.map((period) => ({ period, role: t("settings.closesNow") })),
-    { period: preview.currentPeriod, role: t("period.current") },
-    { period: preview.nextPeriod, role: t("period.next") },
+    ...preview.closingPeriods.map((period) => ({ period, title: t("settings.closesNow") })),
+    { period: preview.currentPeriod, title: t("period.current") },
+    { period: preview.nextPeriod, title: t("period.next") },
   ];
   return (
     <>
@@ -24,10 +24,10 @@ export default function PeriodStartField({ date, preview, onChange }) {
         onChange={onChange}
       />
       <RowGroup>
-        {rows.map(({ period, role }) => (
+        {rows.map(({ period, title }) => (
           <ListRow
             key={period.start}
-            title={role}
+            title={title}
             subtitle={t("settings.dayCount", { count: period.days.length })}
             value={formatDateRange(period, todayDate)}
           />

@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 import { useSelector } from "react-redux";
 
-import { previewAnchorChange } from "../../../domain/closing";
+import { previewAnchorChange } from "../../../domain/calendarChanges";
 import { selectCalendar } from "../../../redux/selectors/periods";
 import { selectLoadedRecords } from "../../../redux/selectors/runs";
 import { selectToday } from "../../../redux/selectors/state";

@@ -3,14 +3,14 @@ import Svg, { Path } from "react-native-svg";
 import { radius, useColors } from "../../../theme";
 
 function createRoundedRectPath({ x, y, width, height }) {
-  const r = Math.min(radius.hero, width / 2, height / 2);
-  const arcTo = (dx, dy) => `a${r},${r} 0 0 1 ${dx},${dy}`;
+  const cornerRadius = Math.min(radius.hero, width / 2, height / 2);
+  const arcTo = (dx, dy) => `a${cornerRadius},${cornerRadius} 0 0 1 ${dx},${dy}`;
   return [
-    `M${x + r},${y}`,
-    `H${x + width - r}${arcTo(r, r)}`,
-    `V${y + height - r}${arcTo(-r, r)}`,
-    `H${x + r}${arcTo(-r, -r)}`,
-    `V${y + r}${arcTo(r, -r)}Z`,
+    `M${x + cornerRadius},${y}`,
+    `H${x + width - cornerRadius}${arcTo(cornerRadius, cornerRadius)}`,
+    `V${y + height - cornerRadius}${arcTo(-cornerRadius, cornerRadius)}`,
+    `H${x + cornerRadius}${arcTo(-cornerRadius, -cornerRadius)}`,
+    `V${y + cornerRadius}${arcTo(cornerRadius, -cornerRadius)}Z`,
   ].join("");
 }
 

@@ -1,4 +1,4 @@
-import { clamp } from "../../../domain/time";
+import { clamp } from "../../../domain/clamp";
 
 const CARD_GAP = 16;
 const MIN_SPOTLIGHT_HEIGHT = 48;
