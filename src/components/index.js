@@ -49,6 +49,7 @@ export { default as ScreenScroll, useScrollToView } from "./layout/ScreenScroll"
 export { default as SpreadRow } from "./layout/SpreadRow";
 export { default as StackHeader } from "./layout/StackHeader";
 export { default as TabHeader } from "./layout/TabHeader";
+export { default as useScrollProps } from "./layout/useScrollProps";
 export { default as ListRow } from "./ListRow";
 export { default as Pill } from "./Pill";
 export { default as ProgressBar } from "./ProgressBar";

@@ -52,13 +52,20 @@ function Tab({ routeName, isSelected, onPress }) {
 export default function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
   const styles = useStyles();
+
+  function handleTabPress(route) {
+    // `useScrollToTop` listens for this event.
+    navigation.emit({ type: "tabPress", target: route.key });
+    // Empty parameters bring the Period tab back to the current period.
+    navigation.navigate(route.name, {});
+  }
+
   const tabs = state.routes.map((route, index) => (
     <Tab
       key={route.key}
       routeName={route.name}
       isSelected={index === state.index}
-      // Empty parameters bring the Period tab back to the current period.
-      onPress={() => navigation.navigate(route.name, {})}
+      onPress={() => handleTabPress(route)}
     />
   ));
   return (

@@ -1,18 +1,20 @@
 import { useTranslation } from "react-i18next";
+import { ScrollView } from "react-native";
 
-import { HeaderBar, Screen, ScreenScroll, SheetProvider } from "../components";
+import { HeaderBar, Screen, SheetProvider, useScrollProps } from "../components";
 import { RecoveryPanel } from "../features/backup";
 
-/** Takes the place of the whole app when the launch or a render has failed. */
+/** Replaces the whole app, navigator included, when the launch or a render has failed. */
 export default function FailureScreen(panelProps) {
   const { t } = useTranslation();
+  const scrollProps = useScrollProps();
   return (
     <SheetProvider>
       <Screen>
         <HeaderBar title={t("common.appName")} />
-        <ScreenScroll>
+        <ScrollView {...scrollProps}>
           <RecoveryPanel {...panelProps} />
-        </ScreenScroll>
+        </ScrollView>
       </Screen>
     </SheetProvider>
   );

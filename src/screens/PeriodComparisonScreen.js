@@ -3,13 +3,13 @@ import { useSelector } from "react-redux";
 
 import { EmptyState, Screen, ScreenScroll, StackHeader, useFormatters } from "../components";
 import { ComparisonList } from "../features/comparison";
-import { selectElapsedSnapshots, selectPeriod } from "../redux/selectors/periods";
+import { selectComparedSnapshots, selectPeriod } from "../redux/selectors/periods";
 import { selectToday } from "../redux/selectors/state";
 
 export default function PeriodComparisonScreen() {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const snapshots = useSelector(selectElapsedSnapshots);
+  const snapshots = useSelector(selectComparedSnapshots);
   const todayDate = useSelector(selectToday).date;
   const currentPeriod = useSelector((state) => selectPeriod(state, todayDate));
   const count = snapshots.length;

@@ -69,9 +69,8 @@ describe("the reminder in Settings", () => {
   });
 });
 
-test("a picked backup is summarized, and Cancel changes nothing", async () => {
+test("a picked backup is summarized", async () => {
   const app = await renderBackupScreen();
-  const expectedTexts = app.storage.getTexts();
   provideFile(app, EXAMPLE);
   await tapButton("Restore");
   for (const label of [
@@ -83,6 +82,13 @@ test("a picked backup is summarized, and Cancel changes nothing", async () => {
   ]) {
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
   }
+});
+
+test("Cancel on the summary changes nothing", async () => {
+  const app = await renderBackupScreen();
+  const expectedTexts = app.storage.getTexts();
+  provideFile(app, EXAMPLE);
+  await tapButton("Restore");
   await tapButton("Cancel");
   expect(app.storage.getTexts()).toEqual(expectedTexts);
 });

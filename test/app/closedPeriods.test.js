@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildRun } from "../support/builders";
+import { buildDisruption, buildRun } from "../support/builders";
 import { readFixture } from "../support/fixtures";
 import { renderApp } from "../support/renderApp";
 import {
@@ -115,6 +115,16 @@ describe("the comparison", () => {
     await tapButton(/^Jan 4 – 17/);
     expect(screen.getByTestId("period-wage")).toHaveTextContent("$333.33");
     expect(getButton("Next period")).toBeEnabled();
+  });
+
+  test("leaves out the periods that only a deleted record had closed", async () => {
+    await renderApp({ ...twoPeriods, disruptions: [buildDisruption({ date: "2026-12-08" })] });
+    await openDay("Dec 8", { periodsBack: 4 });
+    await tapButton(/^Power cut/);
+    await tapButton("Delete disruption");
+    await tapButton("Back");
+    await openComparison();
+    expect(screen.getByText("2 closed periods")).toBeOnTheScreen();
   });
 
   test("renders only the first rows of 260 periods", async () => {

@@ -152,6 +152,13 @@ describe("the last 12 weeks", () => {
     expect(screen.getByText(/^Finish a run with this job/)).toBeOnTheScreen();
   });
 
+  test("give each job's signed difference from the target in the list by wage", async () => {
+    await renderJobs({ runs });
+    await tapButton(/^Sort jobs/);
+    await tapButton(/^By hourly wage/);
+    expect(getButton("Bracket, $125.00 per round, $187.50/h, −$62.50")).toBeOnTheScreen();
+  });
+
   test("sort the jobs by wage, with unworked jobs last", async () => {
     await renderJobs({ jobs: [HOUSING, BRACKET, buildJob({ name: "Axle" })], runs });
     await tapButton(/^Sort jobs/);

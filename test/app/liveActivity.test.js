@@ -60,9 +60,15 @@ test("changes within a minute become one update with the latest state", async ()
   expect(app.liveActivity.calls).toMatchObject([{ method: "update", state: { isRunning: true } }]);
 });
 
-test("a change after a quiet minute is sent at once, and time alone sends nothing", async () => {
+test("elapsed time alone sends nothing", async () => {
   const app = await renderRunningApp();
   await runTimers(180_000);
+  expect(drainCalledMethods(app)).toEqual([]);
+});
+
+test("a change more than a minute after the last call is sent at once", async () => {
+  const app = await renderRunningApp();
+  await runTimers(61_000);
   await tapButton("Pause");
   expect(drainCalledMethods(app)).toEqual(["update"]);
 });
@@ -115,10 +121,14 @@ describe("when the system has disabled it", () => {
     return app;
   }
 
-  test("Settings explains this and links to the system settings", async () => {
+  test("Settings explains this", async () => {
+    await renderDisabled();
+    expect(screen.getByText(/don't allow Piecewise on the lock screen/)).toBeOnTheScreen();
+  });
+
+  test("Settings links to the system settings", async () => {
     const app = await renderDisabled();
     await tapButton("Open phone settings");
-    expect(screen.getByText(/don't allow Piecewise on the lock screen/)).toBeOnTheScreen();
     expect(app.openSystemSettings).toHaveBeenCalledTimes(1);
   });
 
@@ -131,10 +141,10 @@ describe("when the system has disabled it", () => {
 });
 
 test("a failing service does not affect the timer", async () => {
-  const fail = () => Promise.reject(new Error("ActivityKit failure"));
+  const rejectCall = () => Promise.reject(new Error("ActivityKit failure"));
   const app = await renderApp({
     runs: [buildQueuedRun()],
-    services: { liveActivity: { start: fail, update: fail, end: fail } },
+    services: { liveActivity: { start: rejectCall, update: rejectCall, end: rejectCall } },
   });
   await tapButton("Start Bracket × 1");
   await tapButton("Finish");

@@ -45,6 +45,16 @@ test("a change asks first", async () => {
   expect((await app.readData()).settings.dayStartHour).toBe(0);
 });
 
+test("the form stays open, without a question, while periods are recomputed", async () => {
+  const app = await renderApp({ now: "2027-03-01 14:00", runs: [buildRun()] });
+  await pickNoon();
+  jest.spyOn(app.storage, "getMany").mockReturnValue(new Promise(() => {}));
+  await tapButton("Change and recalculate");
+  await tapButton("Close");
+  expect(screen.getByRole("progressbar")).toBeOnTheScreen();
+  expect(screen.queryByText("Discard your changes?")).toBeNull();
+});
+
 test("a change recomputes closed periods with their own wage", async () => {
   const run = buildRun({ times: [["2027-01-17 22:00", "2027-01-18 06:00"]] });
   const app = await renderApp({ now: "2027-01-20 14:00", runs: [run] });

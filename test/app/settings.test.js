@@ -39,11 +39,13 @@ test("Today asks for the target wage until it is set", async () => {
   expect(queryButton(/^Set your target wage/)).toBeNull();
 });
 
-test("Settings carries the disclaimer and the version", async () => {
+test.each([
+  ["disclaimer", "Estimate for personal follow-up, not a payslip"],
+  ["version", "Piecewise 1.2.3"],
+])("Settings shows the %s", async (description, expectedText) => {
   await renderApp();
   await openTab("Settings");
-  expect(screen.getByText("Estimate for personal follow-up, not a payslip")).toBeOnTheScreen();
-  expect(screen.getByText("Piecewise 1.2.3")).toBeOnTheScreen();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test("a new target wage applies to the current period and not to closed ones", async () => {

@@ -5,26 +5,27 @@ import { useTranslation } from "react-i18next";
 import useConfirmation from "../sheets/useConfirmation";
 
 /**
- * Asks before the screen closes while `hasChanges`. Returns `closeScreen(action)`, which closes it
- * without asking, by default with "go back".
+ * Asks before the screen closes while `hasChanges`, and keeps it open while `isSaving`. Returns
+ * `closeScreen(action)`, which closes it regardless, by default with "go back".
  */
-export default function useDiscardGuard(hasChanges) {
+export default function useDiscardGuard(hasChanges, { isSaving = false } = {}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const askConfirmation = useConfirmation();
   const isClosingRef = useRef(false);
 
-  usePreventRemove(hasChanges, async ({ data }) => {
-    const canClose =
-      isClosingRef.current ||
-      (await askConfirmation({
-        icon: "create-outline",
-        tone: "danger",
-        title: t("discard.title"),
-        message: t("discard.message"),
-        confirmTitle: t("discard.confirm"),
-        cancelTitle: t("discard.cancel"),
-      }));
+  const confirmDiscard = () =>
+    askConfirmation({
+      icon: "create-outline",
+      tone: "danger",
+      title: t("discard.title"),
+      message: t("discard.message"),
+      confirmTitle: t("discard.confirm"),
+      cancelTitle: t("discard.cancel"),
+    });
+
+  usePreventRemove(hasChanges || isSaving, async ({ data }) => {
+    const canClose = isClosingRef.current || (!isSaving && (await confirmDiscard()));
     if (canClose) navigation.dispatch(data.action);
   });
 

@@ -5,7 +5,8 @@ import useDiscardGuard from "./useDiscardGuard";
 
 /**
  * A react-hook-form form that `schema` validates and `useDiscardGuard` protects. `changeField` is
- * for inputs other than text fields.
+ * for inputs other than text fields. `getNextKeyProps(name)` makes the keyboard's return key
+ * focus the field `name`.
  */
 export default function useScreenForm(schema, defaultValues) {
   const form = useForm({ resolver: valibotResolver(schema), defaultValues });
@@ -16,5 +17,12 @@ export default function useScreenForm(schema, defaultValues) {
     form.setValue(name, value, { shouldDirty: true, shouldValidate: isSubmitted });
   }
 
-  return { control: form.control, handleSubmit: form.handleSubmit, changeField, closeScreen };
+  const getNextKeyProps = (name) => ({
+    enterKeyHint: "next",
+    submitBehavior: "submit",
+    onSubmitEditing: () => form.setFocus(name),
+  });
+
+  const { control, handleSubmit } = form;
+  return { control, handleSubmit, changeField, getNextKeyProps, closeScreen };
 }

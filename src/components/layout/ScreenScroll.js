@@ -1,3 +1,4 @@
+import { useScrollToTop } from "@react-navigation/native";
 import { createContext, useCallback, useContext, useEffect, useRef } from "react";
 import { ScrollView } from "react-native";
 
@@ -12,10 +13,11 @@ const ScrollToViewContext = createContext(null);
  */
 export const useScrollToView = () => useContext(ScrollToViewContext);
 
-/** Scrolls to the top whenever `scrollResetKey` changes. */
+/** Scrolls to the top whenever `scrollResetKey` changes, and on a tap on its open tab. */
 export default function ScreenScroll({ scrollResetKey, children }) {
   const scrollProps = useScrollProps(spacing.md);
   const scrollViewRef = useRef(null);
+  useScrollToTop(scrollViewRef);
 
   const scrollToTop = useCallback(() => {
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });

@@ -34,9 +34,20 @@ export const selectCurrentTerms = createSelector(
   getPayTerms,
 );
 
-export const selectElapsedSnapshots = createSelector(
+const hasEntries = (snapshot) =>
+  getSnapshotFigures(snapshot).hasWork || snapshot.paidAmount !== undefined;
+
+/**
+ * The elapsed snapshots from the first with work or a payslip. Earlier ones were closed for a record
+ * that has since been deleted or moved.
+ */
+export const selectComparedSnapshots = createSelector(
   [selectClosedPeriods, selectToday],
-  (snapshots, today) => snapshots.filter((snapshot) => hasElapsed(snapshot, today.date)),
+  (snapshots, today) => {
+    const elapsedSnapshots = snapshots.filter((snapshot) => hasElapsed(snapshot, today.date));
+    const firstIndex = elapsedSnapshots.findIndex(hasEntries);
+    return firstIndex === -1 ? [] : elapsedSnapshots.slice(firstIndex);
+  },
 );
 
 /** Takes a date, as do the selectors below that depend on a period. */

@@ -39,7 +39,7 @@ export default function JobForm({ jobId, job }) {
   const { toggleArchived, requestDeletion } = useJobActions();
   const { name, note, createAmount } = useFieldSchemas();
   const valuePerRound = createAmount({ maximum: MAX_JOB_VALUE });
-  const { control, handleSubmit, closeScreen } = useScreenForm(
+  const { control, handleSubmit, getNextKeyProps, closeScreen } = useScreenForm(
     v.object({ name, valuePerRound, note }),
     {
       name: job?.name ?? "",
@@ -70,7 +70,13 @@ export default function JobForm({ jobId, job }) {
       deleteAction={job && { label: t("jobs.deleteJob"), onPress: handleDelete }}
       footer={<SubmitButton title={t("jobs.save")} onPress={handleSave} />}
     >
-      <TextField control={control} name="name" label={t("fields.name")} autoFocus={!job} />
+      <TextField
+        control={control}
+        name="name"
+        label={t("fields.name")}
+        autoFocus={!job}
+        {...getNextKeyProps("valuePerRound")}
+      />
       <AmountField
         control={control}
         name="valuePerRound"

@@ -12,11 +12,11 @@ import { useStartRun } from "../../runs";
 import useJobActions from "../hooks/useJobActions";
 import SwipeActions from "./SwipeActions";
 
-/** `hourlyWage` is shown when the list is sorted by it. */
+/** `hourlyWage` is shown, with its difference from the target, when the list is sorted by it. */
 function JobRow({ job, hourlyWage = null }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatRate, formatWage } = useFormatters();
+  const { formatRate, formatSignedMoney, formatWage } = useFormatters();
   const targetWage = useSelector(selectTargetWage);
   const startRun = useStartRun();
   const { toggleArchived, requestDeletion } = useJobActions();
@@ -24,6 +24,7 @@ function JobRow({ job, hourlyWage = null }) {
   const perRound = t("jobs.perRound", { amount: formatRate(job.valuePerRound) });
   const target = formatDuration(calculateTargetMs(job.valuePerRound, targetWage));
   const hasWage = hourlyWage !== null;
+  const difference = calculateDifference(hourlyWage, targetWage);
   const showsTarget = targetWage !== null && !hasWage;
   const actions = [
     {
@@ -57,7 +58,8 @@ function JobRow({ job, hourlyWage = null }) {
       title={job.name}
       subtitle={showsTarget ? `${perRound} · ${t("figures.inlineTarget", { target })}` : perRound}
       value={hasWage && formatWage(hourlyWage)}
-      valueColor={getSignColor(calculateDifference(hourlyWage, targetWage) ?? 0)}
+      detail={difference !== null && formatSignedMoney(difference)}
+      detailColor={getSignColor(difference ?? 0)}
       onPress={() => {
         if (!isSwiped) navigation.navigate("JobEditor", { jobId: job.id });
       }}

@@ -30,7 +30,7 @@ export default function PayComponentForm({ componentId, component, closedPeriod 
   const { formatAmountInput, formatDateRange } = useFormatters();
   const { name, createAmount } = useFieldSchemas();
   const amount = createAmount({ maximum: MAX_PAY_AMOUNT, isZeroAllowed: true });
-  const { control, changeField, handleSubmit, closeScreen } = useScreenForm(
+  const { control, changeField, handleSubmit, getNextKeyProps, closeScreen } = useScreenForm(
     v.object({ name, type: v.string(), amount, active: v.boolean() }),
     {
       name: component?.name ?? "",
@@ -68,7 +68,12 @@ export default function PayComponentForm({ componentId, component, closedPeriod 
       deleteAction={component && { label: t("components.delete"), onPress: handleDelete }}
       footer={<SubmitButton title={t("components.save")} onPress={handleSave} />}
     >
-      <TextField control={control} name="name" label={t("fields.name")} />
+      <TextField
+        control={control}
+        name="name"
+        label={t("fields.name")}
+        {...getNextKeyProps("amount")}
+      />
       <TypeField value={type} onChange={(value) => changeField("type", value)} />
       <AmountField
         control={control}

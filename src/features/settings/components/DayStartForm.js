@@ -28,7 +28,7 @@ export default function DayStartForm() {
   const { progress, runWithProgress } = useProgress();
   const { dayStartHour } = useSelector(selectSettings);
   const [hour, setHour] = useState(dayStartHour);
-  const closeScreen = useDiscardGuard(hour !== dayStartHour);
+  const closeScreen = useDiscardGuard(hour !== dayStartHour, { isSaving: progress !== null });
 
   async function handleSave() {
     const isConfirmed = await askConfirmation({
