@@ -35,8 +35,9 @@ module.exports = defineConfig({
     },
   },
   projects: [
-    { name: "e2e", testDir: "e2e", testMatch: "*.spec.js" },
-    { name: "screenshots", testDir: "e2e", testMatch: "screenshots.js" },
+    { name: "setup", testDir: "e2e", testMatch: "*.setup.js" },
+    { name: "e2e", testDir: "e2e", testMatch: "*.spec.js", dependencies: ["setup"] },
+    { name: "screenshots", testDir: "e2e", testMatch: "screenshots.js", dependencies: ["setup"] },
     { name: "bench", testDir: "bench", testMatch: "preview.js" },
   ],
   webServer: {

@@ -21,6 +21,14 @@ const CLOCK_STEPS = {
   "−10 min": -10 * MINUTE_MS,
   "−14 days": -14 * DAY_MS,
 };
+const FAULT_LABELS = {
+  areWritesFailing: "Storage writes fail",
+  areReadsFailing: "Storage reads fail",
+  areReadsSlow: "Storage reads are slow",
+  isStoredDataNewer: "Stored data is newer (after a reload)",
+  isSharingFailing: "Sharing fails",
+  isPickerFailing: "The date picker fails to render",
+};
 const PURCHASE_OUTCOMES = ["purchased", "cancelled", "failed"];
 const PURCHASE_DELAYS_MS = [0, 1000, 5000, 70_000];
 
@@ -83,9 +91,6 @@ export default function DevPanel() {
       <h2>Data</h2>
       <button onClick={loadSampleData}>Load sample data</button>
       <button onClick={resetToFreshInstall}>Reset to a fresh install</button>
-      <Checkbox label="Storage writes fail" {...getFlagProps("areWritesFailing")} />
-      <Checkbox label="Storage reads fail" {...getFlagProps("areReadsFailing")} />
-      <Checkbox label="Storage reads are slow" {...getFlagProps("areReadsSlow")} />
 
       <h2>Clock</h2>
       <p className="hint">{dayjs(clock.getNow()).format("ddd YYYY-MM-DD HH:mm:ss")}</p>
@@ -107,6 +112,11 @@ export default function DevPanel() {
       <h2>Lock screen</h2>
       <LiveActivityView activity={devState.liveActivity} now={clock.getNow()} />
       <Checkbox label="Disabled by the system" {...getFlagProps("isLiveActivityDisabled")} />
+
+      <h2>Faults</h2>
+      {Object.entries(FAULT_LABELS).map(([name, label]) => (
+        <Checkbox key={name} label={label} {...getFlagProps(name)} />
+      ))}
     </aside>
   );
 }

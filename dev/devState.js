@@ -13,6 +13,9 @@ const DEFAULT_DEV_STATE = {
   areReadsFailing: false,
   areReadsSlow: false,
   areWritesFailing: false,
+  isStoredDataNewer: false,
+  isPickerFailing: false,
+  isSharingFailing: false,
 };
 
 const listeners = new Set();

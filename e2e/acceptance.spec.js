@@ -1,6 +1,12 @@
 // The twelve acceptance checks, as one new user meets them, on the browser's real storage.
 import { expect } from "@playwright/test";
 
+import {
+  createBackup,
+  openBackupScreen,
+  pickBackupFile,
+  restoreOnFreshInstall,
+} from "./support/backupActions";
 import { test } from "./support/test";
 
 async function createJob(app, name, value) {
@@ -24,7 +30,7 @@ async function deleteJob(app, name) {
   await app.tapButton("Delete job");
 }
 
-test("a new user's first period", async ({ app, page }) => {
+test("a new user's first period", async ({ app, devPanel, page }) => {
   await test.step("1: first run", async () => {
     for (let stepNumber = 1; stepNumber < 7; stepNumber += 1) await app.tapButton("Next");
     await app.tapButton("Done");
@@ -47,17 +53,17 @@ test("a new user's first period", async ({ app, page }) => {
   });
 
   await test.step("3: pause", async () => {
-    await app.tapDevControl("+10 min");
+    await devPanel.tapControl("+10 min");
     await app.tapButton("Pause");
-    await app.tapDevControl("+5 min");
+    await devPanel.tapControl("+5 min");
     await app.tapButton("Resume");
     await expect(app.getText("Running")).toBeVisible();
     await expect(page.getByRole("timer")).toHaveText("0:10:00");
   });
 
   await test.step("9: restart", async () => {
-    await app.tapDevControl("+1 min");
-    await app.tapDevControl("+1 min");
+    await devPanel.tapControl("+1 min");
+    await devPanel.tapControl("+1 min");
     await app.relaunch();
     await expect(page.getByRole("timer")).toHaveText("0:12:00");
   });
@@ -74,7 +80,7 @@ test("a new user's first period", async ({ app, page }) => {
     await app.tapButton("Cancel");
     await app.tapButton("Cancel run");
     await app.tapRow("Resume Housing");
-    await app.tapDevControl("+3 hours");
+    await devPanel.tapControl("+3 hours");
     await app.tapRow("Open run: Housing");
     await app.tapRow("– now");
     await app.pickValue("Start time", "15:11");
@@ -117,23 +123,24 @@ test("a new user's first period", async ({ app, page }) => {
   });
 
   await test.step("11: invalid restore", async () => {
-    await app.openBackupScreen();
-    await app.pickBackupFile('{"name": "shopping list"}');
+    await openBackupScreen(app);
+    await pickBackupFile(app, '{"name": "shopping list"}');
     await expect(app.getText("Not a valid backup")).toBeVisible();
     await app.relaunch();
     await expectFigures(app, { earned: "$1,260.00" });
   });
 
   await test.step("10: backup round trip", async () => {
-    await app.openBackupScreen();
-    const backupText = await app.readSharedFile("Create backup");
-    await app.resetToFreshInstall();
-    await app.startFromBackup(backupText);
+    await openBackupScreen(app);
+    const backupText = await createBackup(app);
+    await devPanel.resetToFreshInstall();
+    await restoreOnFreshInstall(app, backupText);
+    await app.tapButton("Back");
     await expectFigures(app, { earned: "$1,260.00", logged: "3:00" });
   });
 
   await test.step("8: period close", async () => {
-    await app.tapDevControl("+14 days");
+    await devPanel.tapControl("+14 days");
     await app.tapButton("Compare periods");
     await expect(
       app.getRow("Jan 11 – 24, $1,260.00 · 3:00 · 133%, $420.00/h, +1:00"),

@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 
-import { declareSceneTests } from "./scenes";
-import { createSampleBackup } from "./support/backups";
+import { declareScenarioTests } from "./scenarios";
+import { DATA_SETS } from "./support/dataSets";
 
 const AXE_PATH = require.resolve("axe-core/axe.min.js");
 const MIN_TARGET_SIZE = 48;
@@ -23,8 +23,8 @@ function listSmallTargets(minimumSize) {
     .map((element) => element.ariaLabel);
 }
 
-declareSceneTests({
-  createBackup: createSampleBackup,
+declareScenarioTests({
+  dataSet: DATA_SETS.sample,
   async inspectState(page, name) {
     if (await page.evaluate(() => !window.axe)) await page.addScriptTag({ path: AXE_PATH });
     expect.soft(await page.evaluate(listSeriousViolations), name).toEqual([]);

@@ -1,5 +1,5 @@
-import { declareSceneTests } from "./scenes";
-import { createSampleBackup, createStressBackup } from "./support/backups";
+import { declareScenarioTests } from "./scenarios";
+import { DATA_SETS } from "./support/dataSets";
 import { test } from "./support/test";
 
 const VIEWPORTS = [
@@ -7,19 +7,19 @@ const VIEWPORTS = [
   { width: 320, height: 568 },
 ];
 const VARIANTS = {
-  light: { options: { colorScheme: "light" }, createBackup: createSampleBackup },
-  dark: { options: { colorScheme: "dark" }, createBackup: createSampleBackup },
-  swedish: { options: { locale: "sv-SE" }, createBackup: createStressBackup },
-  spanish: { options: { locale: "es-ES" }, createBackup: createSampleBackup },
+  light: { options: { colorScheme: "light" }, dataSet: DATA_SETS.sample },
+  dark: { options: { colorScheme: "dark" }, dataSet: DATA_SETS.sample },
+  swedish: { options: { locale: "sv-SE" }, dataSet: DATA_SETS.stress },
+  spanish: { options: { locale: "es-ES" }, dataSet: DATA_SETS.sample },
 };
 
 for (const viewport of VIEWPORTS) {
-  for (const [variantName, { options, createBackup }] of Object.entries(VARIANTS)) {
+  for (const [variantName, { options, dataSet }] of Object.entries(VARIANTS)) {
     const directoryName = `${variantName}-${viewport.width}`;
     test.describe(directoryName, () => {
       test.use({ viewport, deviceScaleFactor: 2, ...options });
-      declareSceneTests({
-        createBackup,
+      declareScenarioTests({
+        dataSet,
         inspectState: (page, name) =>
           page.screenshot({ path: `screenshots/${directoryName}/${name}.png` }),
       });

@@ -1,8 +1,11 @@
 import dayjs from "dayjs";
 
+import { throwIfFlagIsSet } from "./faults";
+
 const INPUT_FORMATS = { date: "YYYY-MM-DD", time: "HH:mm" };
 
 function InlinePicker({ mode, instant, minimumInstant, maximumInstant, onChange }) {
+  throwIfFlagIsSet("isPickerFailing");
   const toDateLimit = (limit) => (mode === "date" ? dayjs(limit).format(INPUT_FORMATS.date) : null);
 
   function handleChange({ target }) {

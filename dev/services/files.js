@@ -1,5 +1,8 @@
+import { throwIfFlagIsSet } from "./faults";
+
 export const files = {
   async shareFile({ name, text, mimeType }) {
+    throwIfFlagIsSet("isSharingFailing");
     const link = document.createElement("a");
     link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
     link.download = name;

@@ -1,10 +1,7 @@
-import { readFile } from "node:fs/promises";
-
 import { expect } from "@playwright/test";
 
 import { createI18n } from "../../src/locales";
 
-const WIDE_VIEWPORT_WIDTH = 1000;
 const DRAG_PAUSE_MS = 200;
 
 // Just above the limits within which the app takes two taps for one double tap.
@@ -76,6 +73,11 @@ export default class AppDriver {
     return this.tapTestId(`tab-${name}`);
   }
 
+  /** Centres `text` in its scroll view, as far as the content allows. */
+  scrollToText(text) {
+    return this.getText(text).evaluate((element) => element.scrollIntoView({ block: "center" }));
+  }
+
   async dragElement(locator, offset) {
     await locator.hover();
     const { x, y, width, height } = await locator.boundingBox();
@@ -103,62 +105,6 @@ export default class AppDriver {
     await this.waitInPage(DOUBLE_TAP_INTERVAL_MS);
     await this.page.mouse.click(this.page.viewportSize().width / 2, 4);
     await expect(this.page.getByTestId("sheet")).toHaveCount(0);
-  }
-
-  /** Widens the window for as long as `operate(panel)` needs the dev panel. */
-  async operateDevPanel(operate) {
-    const viewport = this.page.viewportSize();
-    const panel = this.page.getByRole("complementary");
-    await this.page.setViewportSize({ ...viewport, width: WIDE_VIEWPORT_WIDTH });
-    await operate(panel);
-    await this.page.setViewportSize(viewport);
-    await expect(panel).toHaveCount(0);
-  }
-
-  tapDevControl(label) {
-    return this.operateDevPanel((panel) => panel.getByText(label, { exact: true }).click());
-  }
-
-  resetToFreshInstall() {
-    return this.operateDevPanel(async (panel) => {
-      await panel.getByText("Reset to a fresh install").click();
-      await this.page.getByTestId("tour-skip").waitFor();
-    });
-  }
-
-  async openBackupScreen() {
-    await this.openTab("settings");
-    await this.tapTestId("settings-backup");
-  }
-
-  async pickBackupFile(text) {
-    const fileChooser = this.page.waitForEvent("filechooser");
-    await this.tapTestId("backup-restore");
-    const file = { name: "backup.json", mimeType: "application/json", buffer: Buffer.from(text) };
-    await (await fileChooser).setFiles(file);
-  }
-
-  async confirmRestore() {
-    await this.tapTestId("restore-confirm");
-    await expect(this.getText(this.t("restore.doneToast"))).toBeVisible();
-  }
-
-  /** Goes from a fresh install to Today with the data of the backup `text`. */
-  async startFromBackup(text) {
-    await this.tapTestId("tour-skip");
-    await this.openBackupScreen();
-    await this.pickBackupFile(text);
-    await this.confirmRestore();
-    await this.tapButton(this.t("common.back"));
-    await this.openTab("today");
-    await expect(this.getText(this.t("restore.doneToast"))).toBeHidden();
-  }
-
-  /** Resolves the text of the file that tapping the button `name` shares. */
-  async readSharedFile(name) {
-    const download = this.page.waitForEvent("download");
-    await this.tapButton(name);
-    return readFile(await (await download).path(), "utf8");
   }
 
   async relaunch() {

@@ -1,3 +1,7 @@
+import { openBackupScreen, pickBackupFile } from "../support/backupActions";
+
+const PURCHASE_TIMEOUT_MS = 60_000;
+
 export async function showSettings({ app, t, capture }) {
   await app.openTab("settings");
   await capture("settings");
@@ -30,59 +34,48 @@ export async function showPayComponents({ app, t, capture }) {
   await capture("components-delete");
 }
 
-export async function showSupport({ app, t, capture }) {
-  const selectDevOption = (label, value) =>
-    app.operateDevPanel((panel) => panel.getByLabel(label).selectOption(value));
+export async function showSupport({ app, devPanel, t, capture }) {
+  async function startPurchase(outcome, delayMs = 0) {
+    await devPanel.setPurchase({ outcome, delayMs });
+    await app.tapButton(t("support.action"));
+    await app.scrollToText(t("common.disclaimer"));
+  }
 
   await app.openTab("settings");
-  await app.tapDevControl("Disabled by the system");
-  await selectDevOption("Outcome", "failed");
-  await app.tapButton(t("support.action"));
-  await app.getText(t("common.disclaimer")).scrollIntoViewIfNeeded();
+  await devPanel.tapControl("Disabled by the system");
+  await startPurchase("failed");
   await capture("support-failed");
-  await selectDevOption("Outcome", "purchased");
-  await selectDevOption("Delay", "1000");
-  await app.tapButton(t("support.action"));
+  await startPurchase("cancelled");
+  await capture("support-cancelled");
+  await app.page.clock.install();
+  await startPurchase("purchased", 70_000);
   await capture("support-waiting");
+  await app.page.clock.fastForward(PURCHASE_TIMEOUT_MS);
+  await app.getText(t("support.timedOut")).waitFor();
+  await app.scrollToText(t("common.disclaimer"));
+  await capture("support-timed-out");
+  await app.page.clock.fastForward(PURCHASE_TIMEOUT_MS);
   await app.getText(t("support.thanks")).waitFor();
   await capture("support-thanks");
 }
 
-export async function showBackup({ app, t, capture, backupText }) {
-  await app.openBackupScreen();
+export async function showBackup({ app, devPanel, dataSet, t, capture }) {
+  const backupText = dataSet.createBackupText();
+  await openBackupScreen(app);
   await capture("backup");
-  await app.pickBackupFile(backupText.slice(0, 500));
+  await pickBackupFile(app, backupText.slice(0, 500));
   await app.getText(t("restore.invalidTitle")).waitFor();
   await capture("backup-invalid");
   await app.tapButton(t("common.close"));
-  await app.pickBackupFile(backupText);
+  await app.tapRow(t("restore.undo"));
+  await app.getText(t("restore.undoMessage")).waitFor();
+  await capture("backup-undo");
+  await app.tapButton(t("common.cancel"));
+  await devPanel.tapControl("Storage writes fail");
+  await pickBackupFile(app, backupText);
   await app.getText(t("restore.title")).waitFor();
   await capture("backup-summary");
-}
-
-export async function showStorageFailures({ app, t, capture }) {
-  await app.tapDevControl("Storage writes fail");
-  await app.tapButton(t("timer.pause"));
-  await capture("failure-write");
-  await app.tapDevControl("Storage reads fail");
-  await app.openTab("period");
-  await app.tapTestId("period-previous");
-  await app.tapRow(/^\D*22\D*:/);
-  await capture("failure-history");
-  await app.tapButton(t("recovery.open"));
-  await capture("failure-recovery");
-  await app.page.reload();
-  await capture("failure-launch");
-}
-
-export async function showLoadingStates({ app, t, capture }) {
-  await app.openTab("period");
-  await app.tapDevControl("Storage reads are slow");
-  await app.tapTestId("period-previous");
-  await app.tapRow(/^\D*22\D*:/);
-  await capture("loading-day");
-  await app.tapButton(t("common.back"));
-  await app.openBackupScreen();
-  await app.tapTestId("backup-create");
-  await capture("loading-backup");
+  await app.tapTestId("restore-confirm");
+  await app.getText(t("restore.failedTitle")).waitFor();
+  await capture("backup-restore-failed");
 }

@@ -1,5 +1,8 @@
-export async function showToday({ app, t, capture }) {
+export async function showToday({ app, devPanel, t, capture }) {
   await capture("today-running");
+  await app.tapRow("Motor mount");
+  await capture("run-queued");
+  await app.tapButton(t("common.back"));
   await app.tapRow(`${t("timer.resume")} Valve`);
   await capture("today-handover");
   await app.tapButton(t("handover.keep"));
@@ -9,14 +12,16 @@ export async function showToday({ app, t, capture }) {
   await app.tapButton(t("timer.pause"));
   await capture("today-paused");
   await app.tapButton(t("timer.resume"));
-  await app.tapDevControl("+1 hour");
+  await devPanel.tapControl("+1 hour");
   await capture("today-over-target");
   await app.tapButton(t("timer.finish"));
   await capture("today-finished");
+  await app.scrollToText(t("today.runAgain"));
+  await capture("today-run-again");
 }
 
-export async function showForgottenTimer({ app, t, capture }) {
-  await app.tapDevControl("+1 day");
+export async function showForgottenTimer({ app, devPanel, t, capture }) {
+  await devPanel.tapControl("+1 day");
   await capture("today-still-working");
   await app.tapButton(t("stillWorking.keep"));
   await app.openTab("period");
@@ -38,8 +43,10 @@ export async function showJobs({ app, t, capture }) {
   await capture("jobs-by-wage");
   await app.tapRow("Gear housing");
   await capture("job-editor");
-  await app.tapButton(t("common.close"));
+  await app.tapButton(t("jobs.archiveJob"));
   await app.selectOption(t("jobs.archived"));
+  await capture("jobs-archived");
+  await app.tapRow(`${t("jobs.unarchive")} Gear`);
   await capture("jobs-archive-empty");
   await app.fillField(t("jobs.search"), "xyz");
   await capture("jobs-no-match");
@@ -59,6 +66,8 @@ export async function showBuilder({ app, t, capture }) {
 
 export async function showDisruption({ app, t, capture }) {
   await app.tapButton(t("disruptions.name"));
+  await app.tapButton(t("disruptions.save"));
+  await capture("disruption-error");
   await app.selectOption(t("disruptions.minutesShort", { minutes: 45 }));
   await capture("disruption");
   await app.tapButton(t("disruptions.save"));

@@ -1,7 +1,7 @@
 export async function showPeriods({ app, t, capture }) {
   await app.openTab("period");
   await capture("period");
-  await app.getRow(t("period.noWork")).scrollIntoViewIfNeeded();
+  await app.scrollToText(t("period.days"));
   await capture("period-days");
   await app.tapTestId("period-previous");
   await app.tapRow(t("payday.title"));
@@ -10,19 +10,19 @@ export async function showPeriods({ app, t, capture }) {
   await app.tapButton(t("common.save"));
   await capture("period-closed");
   for (let stepCount = 0; stepCount < 4; stepCount += 1) await app.tapTestId("period-previous");
-  await app.getText(t("period.total")).evaluate((element) => element.scrollIntoView(false));
-  await app.page.mouse.move(160, 300);
-  await app.page.mouse.wheel(0, 60);
+  await app.scrollToText(t("period.finishedRuns"));
   await capture("period-breakdown");
+  await app.tapButton(t("payday.addSupplement"));
+  await capture("period-supplement");
 }
 
-export async function showComparison({ app, t, capture }) {
+export async function showComparison({ app, devPanel, t, capture }) {
   await app.openTab("period");
   await app.tapButton(t("comparison.title"));
   await capture("comparison-wage");
   await app.selectOption(t("comparison.metrics.earned"));
   await capture("comparison-earned");
-  await app.tapDevControl("+14 days");
+  await devPanel.tapControl("+14 days");
   await app.selectOption(t("comparison.ranges.year"));
   await app.selectOption(t("comparison.metrics.pace"));
   await capture("comparison-year");

@@ -17,10 +17,10 @@ const toStressLine = (line) => ({
   valuePerRoundSnapshot: scaleAmount(line.valuePerRoundSnapshot),
 });
 
-export const createSampleBackup = () => serializeBackup(createSampleData(NOW), NOW);
+const createSampleBackup = () => serializeBackup(createSampleData(NOW), NOW);
 
 /** The sample data in kronor, with 60-character names and very large amounts. */
-export function createStressBackup() {
+function createStressBackup() {
   const { settings, jobs, runs, payComponents, disruptions } = createSampleData(NOW);
   const data = {
     settings: {
@@ -48,3 +48,9 @@ export function createStressBackup() {
   };
   return serializeBackup(data, NOW);
 }
+
+/** `restore.setup.js` restores each backup once, and saves the browser's storage as `storageState`. */
+export const DATA_SETS = {
+  sample: { createBackupText: createSampleBackup, storageState: "test-results/sample.json" },
+  stress: { createBackupText: createStressBackup, storageState: "test-results/stress.json" },
+};

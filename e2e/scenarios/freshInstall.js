@@ -32,7 +32,7 @@ export async function showEmptyStates({ app, t, capture }) {
   await capture("backup-empty");
 }
 
-export async function showFirstRun({ app, t, capture }) {
+export async function showFirstRun({ app, devPanel, t, capture }) {
   await app.tapTestId("tour-skip");
   await app.tapButton(t("today.buildRun"));
   await capture("builder-empty");
@@ -50,11 +50,24 @@ export async function showFirstRun({ app, t, capture }) {
   await app.fillField(t("settings.targetWage"), "250");
   await capture("setup");
   await app.tapButton(t("common.save"));
-  await app.tapDevControl("+3 hours");
+  await devPanel.tapControl("+3 hours");
   await app.tapButton(t("timer.finish"));
-  await app.tapDevControl("+14 days");
+  await devPanel.tapControl("+14 days");
   await app.relaunch();
   await app.openTab("period");
   await app.tapButton(t("comparison.title"));
   await capture("comparison-single");
+}
+
+export async function showJobDeletion({ app, t, capture }) {
+  await app.tapTestId("tour-skip");
+  await app.tapButton(t("today.createJob"));
+  await app.fillField(t("fields.name"), "Pump cover");
+  await app.fillField(t("jobs.value"), "5");
+  await app.tapButton(t("jobs.save"));
+  await app.openTab("jobs");
+  await app.tapRow("Pump cover");
+  await capture("job-editor-unused");
+  await app.tapButton(t("jobs.deleteJob"));
+  await capture("jobs-delete");
 }

@@ -1,0 +1,1 @@
+export const waitForDelay = (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs));
