@@ -45,6 +45,7 @@ const createPhoneProject = (platform, testMatch) => ({
 
 module.exports = {
   maxWorkers: "100%",
+  testSequencer: "<rootDir>/test/setup/AcceptanceFirstSequencer.js",
   testTimeout: 60_000,
   projects: [
     { ...commonOptions, displayName: "logic", testMatch: LOGIC_TESTS },

@@ -27,6 +27,8 @@ module.exports = defineConfig({
     launchOptions: {
       executablePath: findChromium(),
       args: [
+        // Chromium otherwise loads its address bar popups in a process of their own for every test.
+        "--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup",
         "--disable-gpu",
         "--disable-quic",
         "--font-render-hinting=none",

@@ -2,6 +2,7 @@ import { expect } from "@playwright/test";
 
 import { declareScenarioTests } from "./scenarios";
 import { DATA_SETS } from "./support/dataSets";
+import { test } from "./support/test";
 
 const AXE_PATH = require.resolve("axe-core/axe.min.js");
 const MIN_TARGET_SIZE = 48;
@@ -22,6 +23,9 @@ function listSmallTargets(minimumSize) {
     )
     .map((element) => element.ariaLabel);
 }
+
+// The other specs and the screenshots run with full motion.
+test.use({ reducedMotion: "reduce" });
 
 declareScenarioTests({
   dataSet: DATA_SETS.sample,
