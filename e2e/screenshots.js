@@ -3,6 +3,7 @@ import { DATA_SETS } from "./support/dataSets";
 import { test } from "./support/test";
 
 const VIEWPORTS = [
+  { width: 430, height: 932 },
   { width: 390, height: 844 },
   { width: 320, height: 568 },
 ];

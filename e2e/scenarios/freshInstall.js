@@ -46,6 +46,7 @@ export async function showFirstRun({ app, devPanel, t, capture }) {
   await app.fillField(t("fields.name"), "Gear housing");
   await app.fillField(t("jobs.value"), "500");
   await app.tapButton(t("jobs.save"));
+  await capture("builder-all-picked");
   await app.tapButton(t("builder.startNow"));
   await app.fillField(t("settings.targetWage"), "250");
   await capture("setup");

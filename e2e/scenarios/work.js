@@ -10,9 +10,11 @@ export async function showToday({ app, devPanel, t, capture }) {
   await capture("today-cancel");
   await app.tapButton(t("cancelRun.keep"));
   await app.tapButton(t("timer.pause"));
+  await app.openTab("today");
   await capture("today-paused");
   await app.tapButton(t("timer.resume"));
   await devPanel.tapControl("+1 hour");
+  await app.openTab("today");
   await capture("today-over-target");
   await app.tapButton(t("timer.finish"));
   await capture("today-finished");
@@ -54,6 +56,7 @@ export async function showJobs({ app, t, capture }) {
 
 export async function showBuilder({ app, t, capture }) {
   await app.tapButton(t("tabs.newRun"));
+  await capture("builder-no-lines");
   await app.tapRow(`${t("builder.add")}: Cable harness`);
   await app.tapRow(`${t("builder.add")}: Drive shaft`);
   await app.page.getByRole("textbox").first().fill("8");

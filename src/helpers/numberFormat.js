@@ -19,18 +19,21 @@ export function toDecimalText(amount, minDecimals, maxDecimals) {
   return rounded.eq(rounded.round(minDecimals)) ? rounded.toFixed(minDecimals) : rounded.toFixed();
 }
 
-function createSymbolFormatter(languageTag, symbol) {
-  // Hermes has no formatToParts on iOS, so the symbol's position is read from a sample.
-  const options = { style: "currency", currency: "EUR" };
-  const sample = new Intl.NumberFormat(languageTag, options).format(1);
-  if (!/^(€|EUR)/.test(sample)) return (digits) => digits + NO_BREAK_SPACE + symbol;
-  const isSpaced = /^€\s/.test(sample) || /[\p{L}.]$/u.test(symbol);
-  return (digits) => symbol + (isSpaced ? NO_BREAK_SPACE : "") + digits;
+/** Hermes has no formatToParts on iOS, so the symbol's position is read from a sample. */
+function getSymbolPosition(languageTag) {
+  const sample = new Intl.NumberFormat(languageTag, { style: "currency", currency: "EUR" }).format(
+    1,
+  );
+  return { isSymbolFirst: /^(€|EUR)/.test(sample), isSymbolSpaced: /^€\s/.test(sample) };
 }
 
 export function createNumberFormatters(locale, currency) {
   const { languageTag, decimalSeparator, groupingSeparator } = locale;
-  const addSymbol = createSymbolFormatter(languageTag, currency);
+  const { isSymbolFirst, isSymbolSpaced } = getSymbolPosition(languageTag);
+  const prefix =
+    isSymbolSpaced || /[\p{L}.]$/u.test(currency) ? currency + NO_BREAK_SPACE : currency;
+  const addSymbol = (digits) =>
+    isSymbolFirst ? prefix + digits : digits + NO_BREAK_SPACE + currency;
   const percentFormat = new Intl.NumberFormat(languageTag, { style: "percent" });
 
   function formatDecimal(amount, { minDecimals, maxDecimals, hasSymbol, suffix = "" }) {
@@ -44,6 +47,7 @@ export function createNumberFormatters(locale, currency) {
   }
 
   return {
+    isSymbolFirst,
     formatMoney: (amount) =>
       formatDecimal(amount, { minDecimals: 2, maxDecimals: 2, hasSymbol: true }),
     /** Keeps the third and fourth decimal of an amount that was entered with them. */

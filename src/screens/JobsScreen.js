@@ -12,13 +12,14 @@ import {
 } from "../components";
 import { JobList } from "../features/jobs";
 import { TourTarget } from "../features/tour";
+import { selectActiveJobCount } from "../redux/selectors/jobs";
 import { selectJobs } from "../redux/selectors/state";
 import { spacing } from "../theme";
 
 export default function JobsScreen({ navigation }) {
   const { t } = useTranslation();
   const jobs = useSelector(selectJobs);
-  const activeCount = jobs.filter((job) => !job.archived).length;
+  const activeCount = useSelector(selectActiveJobCount);
   const handleAdd = () => navigation.navigate("JobEditor");
   return (
     <Screen>

@@ -98,7 +98,7 @@ describe("the segment editor", () => {
 
     test("asks first, naming that run", async () => {
       const app = await saveOverlap();
-      expect(screen.getByText(/^Bracket × 2 has time logged then too/)).toBeOnTheScreen();
+      expect(screen.getByText(/^“Bracket × 2” has time logged then too/)).toBeOnTheScreen();
       expect((await app.readData()).runs[0].finishedAt).toBe(parseTime("10:00"));
     });
 

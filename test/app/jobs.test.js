@@ -89,6 +89,12 @@ test("search ignores case and accents", async () => {
   expect(listJobNames()).toEqual(["Gångjärn 40"]);
 });
 
+test("the sort sheet marks the current order", async () => {
+  await renderJobs();
+  await tapButton(/^Sort jobs/);
+  expect(screen.getByRole("button", { selected: true })).toHaveAccessibleName("By name");
+});
+
 test("one tap starts a round and shows it on Today", async () => {
   await renderJobs();
   await tapButton("Start one round of Housing");

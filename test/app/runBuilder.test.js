@@ -61,6 +61,17 @@ test("a job created from the builder joins the list", async () => {
   expect(listLineNames()).toEqual(["Housing", "Valve"]);
 });
 
+test("without any job, the builder leads to the first one and adds it", async () => {
+  await renderApp({ jobs: [] });
+  await tapButton("New run");
+  expect(screen.getByText("Create a job first")).toBeOnTheScreen();
+  await tapButton("New job");
+  await typeText("Name", "Valve");
+  await typeText("Value per round", "50");
+  await tapButton("Save job");
+  expect(listLineNames()).toEqual(["Valve"]);
+});
+
 test("an archived job cannot be picked", async () => {
   await renderBuilder({ jobs: [HOUSING, { ...BRACKET, archived: true }] });
   expect(queryButton(/^Add: Bracket/)).toBeNull();

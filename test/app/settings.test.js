@@ -64,6 +64,21 @@ test("a new currency symbol shows beside amounts", async () => {
   expect((await readPeriodFigures()).earned).toBe("€1,000.00");
 });
 
+test("a common currency symbol can be picked instead of typed", async () => {
+  const app = await renderApp();
+  await openSetting("Currency symbol");
+  await tapControl("radio", "£");
+  await tapButton("Save");
+  expect((await app.readData()).settings.currency).toBe("£");
+});
+
+test("an amount field has the symbol after the amount where the locale does", async () => {
+  await renderApp({ settings: { currency: "kr" }, services: { getLocale: () => SWEDISH_LOCALE } });
+  await openTab("Inställningar");
+  await tapButton(/^Måltimlön/);
+  expect(screen.getByText("kr per timme")).toBeOnTheScreen();
+});
+
 describe("the period start", () => {
   async function pickAnchor(now) {
     const app = await renderApp({ now, runs: [buildRun()] });

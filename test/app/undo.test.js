@@ -10,6 +10,13 @@ test("Finish shows a toast with the value and the balance", async () => {
   expect(screen.getByText("$1,000.00 · 1:00 ahead")).toBeOnTheScreen();
 });
 
+test("the toast leaves when a form opens, whose footer it would cover", async () => {
+  await renderApp({ runs: [buildRunningRun()] });
+  await tapButton("Finish");
+  await tapButton("New run");
+  expect(screen.queryByText("Run finished")).toBeNull();
+});
+
 test("Undo puts a finished run back as it was", async () => {
   const run = buildRunningRun();
   const app = await renderApp({ runs: [run] });

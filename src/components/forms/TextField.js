@@ -28,7 +28,7 @@ export default function TextField({ control, name, label, hint, prefix, suffix, 
           style={[styles.input, inputProps.multiline && styles.multiline]}
           {...inputProps}
         />
-        {suffix && <Affix text={suffix} />}
+        {Boolean(suffix) && <Affix text={suffix} />}
       </InputFrame>
     </Field>
   );

@@ -1,7 +1,9 @@
+import { useEffect } from "react";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
 import { spacing } from "../../theme";
 import useLayoutSize from "../hooks/useLayoutSize";
+import { hideToast } from "../toast";
 import Footer from "./Footer";
 import Screen from "./Screen";
 import ScreenList from "./ScreenList";
@@ -15,6 +17,12 @@ import useScrollProps from "./useScrollProps";
 export default function FormScreen({ footer, listProps, children, ...headerProps }) {
   const scrollProps = useScrollProps(spacing.lg);
   const footerLayout = useLayoutSize();
+
+  // A toast from the previous screen would cover the footer.
+  useEffect(() => {
+    hideToast();
+  }, []);
+
   const renderScrollView = (props) => (
     <KeyboardAwareScrollView bottomOffset={footerLayout.height + spacing.xxl} {...props} />
   );

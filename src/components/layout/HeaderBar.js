@@ -30,6 +30,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: spacing.sm,
   },
-  side: { width: size.minTouchTarget },
+  side: { width: size.minTouchTarget, height: size.minTouchTarget },
   titles: { flex: 1 },
 });

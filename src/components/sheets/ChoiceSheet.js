@@ -1,13 +1,23 @@
 import { useTranslation } from "react-i18next";
 
 import Button from "../Button";
+import Icon from "../Icon";
 import IconBadge from "../IconBadge";
 import ListRow from "../ListRow";
 import RowGroup from "../RowGroup";
 import SheetTitle from "./SheetTitle";
 
-/** Closes with the `value` of one of `choices`, each `{ value, icon, title, subtitle }`. */
-export default function ChoiceSheet({ choices, cancelTitle, onClose, ...titleProps }) {
+/**
+ * Closes with the `value` of one of `choices`, each `{ value, icon, title, subtitle }`. The one with
+ * `currentValue` is marked.
+ */
+export default function ChoiceSheet({
+  choices,
+  currentValue,
+  cancelTitle,
+  onClose,
+  ...titleProps
+}) {
   const { t } = useTranslation();
   return (
     <>
@@ -18,7 +28,12 @@ export default function ChoiceSheet({ choices, cancelTitle, onClose, ...titlePro
             leading={<IconBadge icon={icon} tone="surface" />}
             title={title}
             subtitle={subtitle}
-            trailing={null}
+            trailing={
+              value === currentValue && (
+                <Icon name="checkmark-circle" color="primaryText" size={24} />
+              )
+            }
+            touchableProps={{ accessibilityState: { selected: value === currentValue } }}
             onPress={() => onClose(value)}
           />
         </RowGroup>

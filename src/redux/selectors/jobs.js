@@ -7,6 +7,8 @@ import { selectToday } from "./state";
 
 export const selectJob = (state, jobId) => findById(state.jobs, jobId);
 
+export const selectActiveJobCount = (state) => state.jobs.filter((job) => !job.archived).length;
+
 /** Covers all history, loaded or not. */
 export const selectIsJobUsed = (state, jobId) =>
   state.jobUsage.some(([usedJobId]) => usedJobId === jobId) ||

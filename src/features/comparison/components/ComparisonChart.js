@@ -16,18 +16,24 @@ export const MAX_LABELLED_BAR_COUNT = 6;
 
 const HEIGHT = 172;
 const PLOT = { top: 22, bottom: 148 };
-const VALUE_LABEL_Y = 8;
+const VALUE_LABEL_OFFSET = 11;
 const DATE_LABEL_Y = 162;
 
-function BarLabels({ points, selectedIndex, columnWidth, getColumnX, formatLabel }) {
+/** A value sits on its bar, or above the target line where that line would cross it. */
+function getValueLabelY(barY, targetY) {
+  const fitsBelowTarget = barY - targetY >= 2 * VALUE_LABEL_OFFSET;
+  return (fitsBelowTarget ? barY : Math.min(barY, targetY)) - VALUE_LABEL_OFFSET;
+}
+
+function BarLabels({ points, selectedIndex, columnWidth, getColumnX, getY, formatLabel }) {
   const { formatDate } = useFormatters();
   const dateTexts = points.map(({ snapshot }) => formatDate(snapshot.start, "monthDay"));
   const dateInterval = estimateLabelWidth(dateTexts) > columnWidth ? 2 : 1;
-  return points.flatMap(({ value }, index) => [
+  return points.flatMap(({ value, target }, index) => [
     <ChartLabel
       key={`value-${index}`}
       x={getColumnX(index)}
-      y={VALUE_LABEL_Y}
+      y={getValueLabelY(getY(value ?? 0), getY(target ?? 0))}
       text={value === null ? NO_VALUE : formatLabel(value)}
       color={index === selectedIndex ? "primaryText" : "text"}
       isStrong
@@ -100,6 +106,7 @@ export default function ComparisonChart({ label, points, selectedIndex, metricFo
           <BarLabels
             points={points}
             selectedIndex={selectedIndex}
+            getY={getY}
             formatLabel={formatLabel}
             {...layout}
           />

@@ -9,6 +9,7 @@ export default function SortButton({ isByWage, onChange }) {
   async function handlePress() {
     const choice = await openSheet(ChoiceSheet, {
       title: t("jobs.sort"),
+      currentValue: isByWage,
       choices: [
         { value: false, icon: "text-outline", title: t("jobs.sortByName") },
         {

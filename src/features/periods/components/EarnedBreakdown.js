@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { ListRow, RowGroup, Section, useFormatters } from "../../../components";
+import { Icon, ListRow, RowGroup, Section, useFormatters } from "../../../components";
 import { formatDuration } from "../../../helpers/durationFormat";
 
 /** With `snapshot`, the period is closed and its own components can be edited here. */
@@ -32,6 +32,8 @@ export default function EarnedBreakdown({ summary, snapshot }) {
             title={name}
             subtitle={`${formatRate(amount)} ${t(`units.${type}`)}${factors[type]}`}
             value={formatMoney(earned)}
+            leading={snapshot && <Icon name="pencil" size={16} color="primaryText" />}
+            trailing={null}
             onPress={snapshot && (() => openEditor(id))}
           />
         ))}

@@ -1,9 +1,11 @@
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
-import { useStore } from "react-redux";
+import { useSelector, useStore } from "react-redux";
 
 import {
+  Button,
   Column,
+  EmptyState,
   FormScreen,
   RowGroupItem,
   SearchField,
@@ -12,7 +14,7 @@ import {
   useOpenScreen,
   useServices,
 } from "../../../components";
-import { selectJob } from "../../../redux/selectors/jobs";
+import { selectActiveJobCount, selectJob } from "../../../redux/selectors/jobs";
 import { useJobSearch } from "../../jobs";
 import JobPickerRow from "./JobPickerRow";
 import RunLineList from "./RunLineList";
@@ -26,6 +28,7 @@ export default function RunListForm({ title, draft, targetWage, children }) {
   const { addJob } = draft;
   const openScreen = useOpenScreen();
   const { jobs, query, setQuery } = useJobSearch({ isArchived: false });
+  const activeJobCount = useSelector(selectActiveJobCount);
   const pickedJobIds = new Set(draft.lines.map((line) => line.jobId));
   const availableJobs = jobs.filter((job) => !pickedJobIds.has(job.id));
 
@@ -77,5 +80,19 @@ export default function RunListForm({ title, draft, targetWage, children }) {
       {children}
     </>
   );
+
+  if (activeJobCount === 0 && draft.lines.length === 0) {
+    return (
+      <FormScreen title={title} footer={footer}>
+        <EmptyState
+          icon="construct-outline"
+          title={t("builder.noJobs")}
+          message={t("jobs.emptyHint")}
+        >
+          <Button icon="add" title={t("jobs.new")} onPress={handleNewJob} />
+        </EmptyState>
+      </FormScreen>
+    );
+  }
   return <FormScreen title={title} listProps={listProps} footer={footer} />;
 }

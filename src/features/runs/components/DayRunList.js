@@ -49,7 +49,11 @@ export default function DayRunList({ date, header, footer }) {
           />
         </Column>
       }
-      ListEmptyComponent={isLoaded ? <NoRuns /> : <HistoryStatus {...history} status={status} />}
+      ListEmptyComponent={
+        <Column paddingBottom="md">
+          {isLoaded ? <NoRuns /> : <HistoryStatus {...history} status={status} />}
+        </Column>
+      }
       ListFooterComponent={footer}
       renderItem={({ item }) => <DayRunCard entry={item} targetWage={targetWage} now={now} />}
     />

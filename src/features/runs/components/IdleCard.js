@@ -3,14 +3,14 @@ import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
 import { Button, Card, CardHeading, EmptyState, Grid, useFormatters } from "../../../components";
+import { selectActiveJobCount } from "../../../redux/selectors/jobs";
 import { selectLastFinishToday } from "../../../redux/selectors/runs";
-import { selectJobs } from "../../../redux/selectors/state";
 
 export default function IdleCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatTime } = useFormatters();
-  const jobCount = useSelector(selectJobs).filter((job) => !job.archived).length;
+  const jobCount = useSelector(selectActiveJobCount);
   const lastFinish = useSelector(selectLastFinishToday);
   const heading = { icon: "timer-outline", title: t("today.noActiveJob") };
   const createJob = {

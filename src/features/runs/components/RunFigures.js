@@ -13,16 +13,19 @@ export default function RunFigures({ run }) {
   const targetWage = useSelector((state) => selectRunTargetWage(state, run));
   const now = useTotalsTime();
   const { value, loggedMs, targetMs, balanceMs } = calculateRunFigures(run, targetWage, now);
+  const hasStarted = run.state !== "queued";
   return (
     <Grid columnCount={2}>
       <StatTile label={t("figures.totalValue")} value={formatMoney(value)} />
       <StatTile label={t("figures.targetTime")} value={formatDuration(targetMs)} />
-      <StatTile label={t("figures.loggedTime")} value={formatDuration(loggedMs)} />
-      <StatTile
-        label={isFinished(run) ? t("figures.balance") : t("runDetail.balanceIfDone")}
-        value={formatBalance(balanceMs)}
-        color={getBalanceColor(balanceMs)}
-      />
+      {hasStarted && <StatTile label={t("figures.loggedTime")} value={formatDuration(loggedMs)} />}
+      {hasStarted && (
+        <StatTile
+          label={isFinished(run) ? t("figures.balance") : t("runDetail.balanceIfDone")}
+          value={formatBalance(balanceMs)}
+          color={getBalanceColor(balanceMs)}
+        />
+      )}
     </Grid>
   );
 }

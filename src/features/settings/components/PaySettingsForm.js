@@ -7,7 +7,6 @@ import {
   AmountField,
   FormScreen,
   SubmitButton,
-  TextField,
   useConfirmation,
   useFieldSchemas,
   useFormatters,
@@ -17,6 +16,7 @@ import { MAX_CURRENCY_LENGTH, MAX_TARGET_WAGE } from "../../../domain/limits";
 import { selectSettings } from "../../../redux/selectors/state";
 import { changeSettings } from "../../../redux/thunks/settings";
 import useAnchorPreview from "../hooks/useAnchorPreview";
+import CurrencyField from "./CurrencyField";
 import PeriodStartField from "./PeriodStartField";
 
 /** Edits the settings in `fieldNames`: any of targetHourlyWage, currency and periodAnchor. */
@@ -75,19 +75,16 @@ export default function PaySettingsForm({ title, fieldNames }) {
               ? t("settings.firstWageHint")
               : t("settings.wageHint")
           }
-          prefix={currency.trim().slice(0, MAX_CURRENCY_LENGTH)}
+          symbol={currency.trim().slice(0, MAX_CURRENCY_LENGTH)}
           suffix={t("units.perHour")}
           autoFocus
         />
       )}
       {fieldNames.includes("currency") && (
-        <TextField
+        <CurrencyField
           control={control}
-          name="currency"
-          label={t("settings.currency")}
-          hint={t("settings.currencyHint")}
-          autoCapitalize="none"
-          autoCorrect={false}
+          currency={currency}
+          onChange={(symbol) => changeField("currency", symbol)}
         />
       )}
       {fieldNames.includes("periodAnchor") && (
