@@ -1,8 +1,7 @@
 import { Text as NativeText, StyleSheet } from "react-native";
 
 import { typography, useColors } from "../theme";
-
-export const MAX_FONT_SCALE = 2;
+import { useFontScaleLimit } from "./FixedBar";
 
 // Type that is large already, or that labels a tab or an axis, has less room to grow.
 const FONT_SCALE_LIMITS = { timer: 1.1, display: 1.3, title: 1.5, small: 1.2 };
@@ -10,9 +9,10 @@ const FONT_SCALE_LIMITS = { timer: 1.1, display: 1.3, title: 1.5, small: 1.2 };
 /** `variant` names an entry of the type scale, and `color` one of the colour scheme. */
 export default function Text({ variant = "body", color = "text", align, style, ...props }) {
   const colors = useColors();
+  const scaleLimit = useFontScaleLimit();
   return (
     <NativeText
-      maxFontSizeMultiplier={FONT_SCALE_LIMITS[variant] ?? MAX_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(FONT_SCALE_LIMITS[variant] ?? Infinity, scaleLimit)}
       style={[styles.base, styles[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 
 import { createUseStyles, radius, shadows, spacing } from "../theme";
+import FixedBar from "./FixedBar";
 import Icon from "./Icon";
 import Text from "./Text";
 import { hideToast } from "./toast";
@@ -24,7 +25,7 @@ function ToastCard({ title, message, isError, onUndo }) {
   }
 
   return (
-    <View style={styles.toast}>
+    <FixedBar style={styles.toast}>
       <Icon
         name={isError ? "alert-circle" : "checkmark-circle"}
         color={isError ? "toastDanger" : "toastSuccess"}
@@ -47,7 +48,7 @@ function ToastCard({ title, message, isError, onUndo }) {
           </Text>
         </Touchable>
       )}
-    </View>
+    </FixedBar>
   );
 }
 

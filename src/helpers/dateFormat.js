@@ -1,4 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from "../domain/time";
+import { NO_BREAK_SPACE } from "./numberFormat";
 
 const DATE_STYLES = {
   weekdayInitial: { weekday: "narrow" },
@@ -44,10 +45,14 @@ export function createDateFormatters({ languageTag, uses24hourClock }) {
   const formatNearDate = (date, todayDate, styleName) =>
     formatDate(date, getYear(date) === getYear(todayDate) ? styleName : "withYear");
 
-  const formatTime = (instant) =>
-    formatWallClock(instant - new Date(instant).getTimezoneOffset() * MINUTE_MS, "time");
+  // The no-break space keeps AM or PM on the line of its time.
+  const formatTimeOfDay = (wallClockMs) =>
+    formatWallClock(wallClockMs, "time").replace(/\s/g, NO_BREAK_SPACE);
 
-  const formatHour = (hour) => formatWallClock(hour * HOUR_MS, "time");
+  const formatTime = (instant) =>
+    formatTimeOfDay(instant - new Date(instant).getTimezoneOffset() * MINUTE_MS);
+
+  const formatHour = (hour) => formatTimeOfDay(hour * HOUR_MS);
 
   /** Gives the years too, unless the range starts or ends in the year of `todayDate`. */
   function formatDateRange({ start, end }, todayDate = "") {

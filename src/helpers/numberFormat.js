@@ -4,8 +4,8 @@ import { MAX_AMOUNT_DECIMALS } from "../domain/limits";
 
 export const NO_VALUE = "—";
 export const MINUS_SIGN = "\u2212";
+export const NO_BREAK_SPACE = "\u00A0";
 
-const NO_BREAK_SPACE = "\u00A0";
 const THOUSANDS_PATTERN = /\B(?=(\d{3})+$)/g;
 const COMPACT_SCALES = [
   { minimum: 1e6, divisor: 1e6, suffix: "M" },

@@ -83,6 +83,16 @@ test("changing a job's value leaves its runs as they were", async () => {
   });
 });
 
+test.each([
+  ["Value per round", 2],
+  ["New job", 1.3],
+  ["Save job", 1.3],
+])("with large text, %j in the editor grows by at most %d", async (text, expectedScale) => {
+  await renderJobs();
+  await tapButton("Add job");
+  expect(screen.getByText(text)).toHaveProp("maxFontSizeMultiplier", expectedScale);
+});
+
 test("search ignores case and accents", async () => {
   await renderJobs({ jobs: [HOUSING, buildJob({ name: "Gångjärn 40" })] });
   await typeText("Search jobs", "GANGJ");

@@ -1,16 +1,17 @@
 import { TextInput as NativeTextInput } from "react-native";
 
 import { createUseStyles, size, typography, useColors } from "../../theme";
-import { MAX_FONT_SCALE } from "../Text";
+import { useFontScaleLimit } from "../FixedBar";
 
 /** A text input in the app's type and colours, without a frame. */
 export default function TextInput({ label, style, ...props }) {
   const colors = useColors();
   const styles = useStyles();
+  const scaleLimit = useFontScaleLimit();
   return (
     <NativeTextInput
       aria-label={label}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={scaleLimit}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.primaryText}
       style={[styles.input, style]}

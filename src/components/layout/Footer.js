@@ -1,11 +1,8 @@
-import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createUseStyles, spacing } from "../../theme";
-
-// The footer stays above the keyboard, so its text has little room to grow.
-export const FOOTER_FONT_SCALE = 1.3;
+import FixedBar from "../FixedBar";
 
 /** The bar with a form's main buttons. It rides on top of the keyboard. */
 export default function Footer({ onLayout, children }) {
@@ -13,9 +10,9 @@ export default function Footer({ onLayout, children }) {
   const { bottom } = useSafeAreaInsets();
   return (
     <KeyboardStickyView offset={{ opened: bottom }}>
-      <View onLayout={onLayout} style={[styles.footer, { paddingBottom: bottom + spacing.md }]}>
+      <FixedBar onLayout={onLayout} style={[styles.footer, { paddingBottom: bottom + spacing.md }]}>
         {children}
-      </View>
+      </FixedBar>
     </KeyboardStickyView>
   );
 }

@@ -1,24 +1,27 @@
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../theme";
+import FixedBar from "../FixedBar";
 import Text from "../Text";
 import SpreadRow from "./SpreadRow";
 
 export default function TabHeader({ title, subtitle, children }) {
   return (
-    <SpreadRow style={styles.header}>
-      <View style={styles.titles}>
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
-        {subtitle && (
-          <Text variant="caption" color="textMuted">
-            {subtitle}
+    <FixedBar style={styles.header}>
+      <SpreadRow>
+        <View style={styles.titles}>
+          <Text role="heading" variant="title">
+            {title}
           </Text>
-        )}
-      </View>
-      {children}
-    </SpreadRow>
+          {subtitle && (
+            <Text variant="caption" color="textMuted">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {children}
+      </SpreadRow>
+    </FixedBar>
   );
 }
 

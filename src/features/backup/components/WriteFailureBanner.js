@@ -1,10 +1,9 @@
 import { useEffect, useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 import { useDispatch, useSelector } from "react-redux";
 
-import { Button, ListRow, useAnnouncement, useServices } from "../../../components";
+import { Button, FixedBar, ListRow, useAnnouncement, useServices } from "../../../components";
 import { selectHasFailedWrite } from "../../../redux/selectors/state";
 import { flushWrites } from "../../../redux/thunks/lifecycle";
 import { createUseStyles, spacing } from "../../../theme";
@@ -29,7 +28,7 @@ export default function WriteFailureBanner({ children }) {
   return (
     <>
       {hasFailed && (
-        <View role="alert" style={[styles.banner, { paddingTop: insets.top }]}>
+        <FixedBar role="alert" style={[styles.banner, { paddingTop: insets.top }]}>
           <ListRow
             title={t("errors.writeTitle")}
             titleColor="danger"
@@ -44,7 +43,7 @@ export default function WriteFailureBanner({ children }) {
               />
             }
           />
-        </View>
+        </FixedBar>
       )}
       <SafeAreaInsetsContext value={childInsets}>{children}</SafeAreaInsetsContext>
     </>

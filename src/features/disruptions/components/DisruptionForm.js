@@ -7,7 +7,6 @@ import {
   ChipGroup,
   DateField,
   Field,
-  FOOTER_FONT_SCALE,
   FormScreen,
   SegmentedControl,
   SpreadRow,
@@ -28,16 +27,12 @@ function AmountPreview({ amount }) {
   return (
     <SpreadRow>
       <View style={styles.previewTexts}>
-        <Text variant="bodyStrong" maxFontSizeMultiplier={FOOTER_FONT_SCALE}>
-          {t("disruptions.addsToEarned")}
-        </Text>
-        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={FOOTER_FONT_SCALE}>
+        <Text variant="bodyStrong">{t("disruptions.addsToEarned")}</Text>
+        <Text variant="caption" color="textMuted">
           {t("disruptions.paceUnchanged")}
         </Text>
       </View>
-      <Text variant="metric" maxFontSizeMultiplier={FOOTER_FONT_SCALE}>
-        {formatMoney(amount)}
-      </Text>
+      <Text variant="metric">{formatMoney(amount)}</Text>
     </SpreadRow>
   );
 }

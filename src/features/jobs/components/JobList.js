@@ -75,6 +75,8 @@ export default function JobList() {
       // A swipeable row is costly to mount, so searching and sorting reuse the mounted ones.
       keyExtractor={(row, index) => String(index)}
       automaticallyAdjustKeyboardInsets
+      // Android does not adjust the insets, so scrolling has to uncover the last rows.
+      keyboardDismissMode="on-drag"
       ListHeaderComponent={header}
       ListEmptyComponent={<NoJobs query={query} isArchived={isArchived} />}
       renderItem={({ item, index }) => (

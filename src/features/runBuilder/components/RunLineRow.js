@@ -96,7 +96,7 @@ const useStyles = createUseStyles((colors) => ({
   // The stepper moves below a name that would have less room than this.
   titles: {
     flexGrow: 1,
-    flexBasis: 84 * PixelRatio.getFontScale(),
+    flexBasis: 104 * PixelRatio.getFontScale(),
     justifyContent: "center",
     paddingRight: spacing.sm,
   },

@@ -1,19 +1,18 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { FOOTER_FONT_SCALE, SpreadRow, Text, useFormatters } from "../../../components";
+import { SpreadRow, Text, useFormatters } from "../../../components";
 import { calculateTargetMs } from "../../../domain/money";
 import { calculateTotalValue } from "../../../domain/runs";
 import { formatDuration } from "../../../helpers/durationFormat";
 
 function Total({ label, value, align }) {
-  const textProps = { align, maxFontSizeMultiplier: FOOTER_FONT_SCALE };
   return (
     <View accessible role="group" aria-label={`${label}, ${value}`}>
-      <Text variant="caption" color="textMuted" {...textProps}>
+      <Text variant="caption" color="textMuted" align={align}>
         {label}
       </Text>
-      <Text variant="metric" {...textProps}>
+      <Text variant="metric" align={align}>
         {value}
       </Text>
     </View>

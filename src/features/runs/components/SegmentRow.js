@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { PixelRatio, View } from "react-native";
 
-import { Icon, Text, Touchable, useFormatters } from "../../../components";
+import { Icon, SpreadRow, Text, Touchable, useFormatters } from "../../../components";
 import { formatDuration } from "../../../helpers/durationFormat";
 import { formatSegmentRange } from "../../../helpers/runText";
 import { createUseStyles, radius, spacing } from "../../../theme";
@@ -20,15 +20,17 @@ export default function SegmentRow({ segment, durationMs, note, hasWarning, onPr
       style={[styles.row, hasWarning && styles.warning]}
     >
       <Icon name={hasWarning ? "warning-outline" : "time-outline"} size={18} color={noteColor} />
-      <View style={styles.texts}>
-        <Text>{range}</Text>
-        {note && (
-          <Text variant="caption" color={noteColor}>
-            {note}
-          </Text>
-        )}
-      </View>
-      <Text color="textMuted">{duration}</Text>
+      <SpreadRow style={styles.figures}>
+        <View style={styles.texts}>
+          <Text>{range}</Text>
+          {note && (
+            <Text variant="caption" color={noteColor}>
+              {note}
+            </Text>
+          )}
+        </View>
+        <Text color="textMuted">{duration}</Text>
+      </SpreadRow>
       <Icon name="pencil" size={16} color="primaryText" />
     </Touchable>
   );
@@ -45,5 +47,7 @@ const useStyles = createUseStyles((colors) => ({
     backgroundColor: colors.surfaceMuted,
   },
   warning: { backgroundColor: colors.warningTint },
-  texts: { flex: 1 },
+  figures: { flex: 1 },
+  // The duration moves below times that would have less room than this.
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 80 * PixelRatio.getFontScale() },
 }));
