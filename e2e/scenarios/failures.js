@@ -41,6 +41,10 @@ export async function showLoadingStates({ app, devPanel, t, capture }) {
   await app.tapRow(/^\D*22\D*:/);
   await capture("loading-day");
   await app.tapButton(t("common.back"));
+  await app.openTab("jobs");
+  await app.tapRow("Cable harness");
+  await capture("loading-job-stats");
+  await app.tapButton(t("common.close"));
   await openBackupScreen(app);
   await app.tapTestId("backup-create");
   await capture("loading-backup");

@@ -24,6 +24,8 @@ export async function showEmptyStates({ app, t, capture }) {
   await capture("builder-add-run");
   await app.tapButton(t("common.close"));
   await app.tapButton(t("common.back"));
+  await app.tapTestId("period-previous");
+  await capture("period-earlier");
   await app.openTab("settings");
   await app.tapRow(t("components.title"));
   await capture("components-empty");
@@ -58,6 +60,12 @@ export async function showFirstRun({ app, devPanel, t, capture }) {
   await app.openTab("period");
   await app.tapButton(t("comparison.title"));
   await capture("comparison-single");
+  await app.tapButton(t("common.back"));
+  await devPanel.tapControl("+14 days");
+  await devPanel.tapControl("+14 days");
+  await app.openTab("settings");
+  await app.scrollToText(t("backup.reminder"));
+  await capture("settings-backup-due");
 }
 
 export async function showJobDeletion({ app, t, capture }) {

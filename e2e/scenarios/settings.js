@@ -2,7 +2,7 @@ import { openBackupScreen, pickBackupFile } from "../support/backupActions";
 
 const PURCHASE_TIMEOUT_MS = 60_000;
 
-export async function showSettings({ app, t, capture }) {
+export async function showSettings({ app, devPanel, t, capture }) {
   await app.openTab("settings");
   await capture("settings");
   await app.tapRow(t("settings.targetWage"));
@@ -22,6 +22,9 @@ export async function showSettings({ app, t, capture }) {
   await capture("settings-day-start");
   await app.tapButton(t("common.save"));
   await capture("settings-day-start-confirm");
+  await devPanel.tapControl("Storage reads are slow");
+  await app.tapButton(t("dayStart.confirm"));
+  await capture("loading-day-start");
 }
 
 export async function showPayComponents({ app, t, capture }) {

@@ -80,4 +80,12 @@ export async function showDisruption({ app, t, capture }) {
   await capture("run-running");
   await app.tapButton(t("builder.editTitle"));
   await capture("builder-edit");
+  await app.tapButton(t("common.close"));
+  await app.tapButton(t("common.back"));
+  await app.openTab("period");
+  await app.tapRow(/^\D*13\D*:/);
+  await app.scrollToText(t("disruptions.name"));
+  await capture("day-disruption");
+  await app.tapRow(`${t("disruptions.name")},`);
+  await capture("disruption-edit");
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { PixelRatio, View } from "react-native";
 
 import { Icon, SpreadRow, Text, Touchable, useFormatters } from "../../../components";
 import { calculateLineValue } from "../../../domain/runs";
@@ -40,7 +40,7 @@ export default function TimerLines({ run }) {
                 × {line.rounds}
               </Text>
             </View>
-            <Text variant="bodyStrong" color="onPrimary">
+            <Text variant="bodyStrong" color="onPrimary" style={styles.value}>
               {formatValue(line)}
             </Text>
           </SpreadRow>
@@ -69,8 +69,11 @@ const useStyles = createUseStyles((colors) => ({
     flexDirection: "row",
     alignItems: "baseline",
     flexGrow: 1,
-    flexBasis: "60%",
+    // The value moves below a name that would have less room than this.
+    flexBasis: 120 * PixelRatio.getFontScale(),
+    flexShrink: 1,
     gap: spacing.xs,
   },
   rounds: { flexShrink: 0 },
+  value: { marginLeft: "auto" },
 }));
