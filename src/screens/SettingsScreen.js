@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import {
   Column,
   Disclaimer,
-  ListRow,
   RowGroup,
   Screen,
   ScreenScroll,
@@ -16,12 +15,11 @@ import { BackupRow } from "../features/backup";
 import { LiveActivitySetting } from "../features/liveActivity";
 import { PaySettingsRows } from "../features/settings";
 import { SupportCard } from "../features/support";
-import { TourTarget, useTour } from "../features/tour";
+import { ReplayTourRow, TourTarget } from "../features/tour";
 
 export default function SettingsScreen() {
   const { t } = useTranslation();
   const { appVersion } = useServices();
-  const { startTour } = useTour();
   return (
     <Screen>
       <TabHeader title={t("tabs.settings")} />
@@ -35,7 +33,7 @@ export default function SettingsScreen() {
           <RowGroup>
             <BackupRow />
             <LiveActivitySetting />
-            <ListRow icon="compass-outline" title={t("tour.replay")} onPress={startTour} />
+            <ReplayTourRow />
           </RowGroup>
         </Section>
         <SupportCard />
