@@ -2,7 +2,7 @@ const { version } = require("./package.json");
 
 const BUNDLE_ID = "com.piecewise.app";
 // Both stores reject an upload that reuses a build number.
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 // Must equal the id of the consumable in App Store Connect and in the Play Console.
 const SUPPORT_PRODUCT_ID = "com.piecewise.app.support";
 
