@@ -10,6 +10,24 @@ const UNTRANSPILED_PACKAGES = [
   "standard-navigation",
 ];
 
+// Those of them that need no Babel plugin in tests. Babel would spend most of a first run on them.
+const ESBUILD_PACKAGES = [
+  "@react-navigation",
+  "@reduxjs",
+  "immer",
+  "react-native-gesture-handler(?!/src/components/ReanimatedSwipeable)",
+  "react-native-reanimated",
+  "react-native-screens",
+  "react-native-svg",
+  "react-native-toast-message",
+  "react-redux",
+];
+
+const ESBUILD_TRANSFORM = {
+  [`/node_modules/(${ESBUILD_PACKAGES.join("|")})/.*\\.[jt]sx?$`]:
+    "<rootDir>/test/setup/esbuildTransformer.js",
+};
+
 const LOGIC_TESTS = [
   "**/src/{domain,helpers,locales,redux}/**/*.test.js",
   "**/test/store/*.test.js",
@@ -32,6 +50,8 @@ const createPhoneProject = (platform, testMatch) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch,
+  // The preset adds Babel for every other file.
+  transform: ESBUILD_TRANSFORM,
   // The file that Metro picks. The worklets plugin misses the gestures in the CommonJS build.
   moduleNameMapper: {
     "^react-native-gesture-handler/ReanimatedSwipeable$":
@@ -48,7 +68,12 @@ module.exports = {
   testSequencer: "<rootDir>/test/setup/AcceptanceFirstSequencer.js",
   testTimeout: 60_000,
   projects: [
-    { ...commonOptions, displayName: "logic", testMatch: LOGIC_TESTS },
+    {
+      ...commonOptions,
+      displayName: "logic",
+      transform: { ...ESBUILD_TRANSFORM, "\\.js$": "babel-jest" },
+      testMatch: LOGIC_TESTS,
+    },
     createPhoneProject("ios", [
       "**/*.test.js",
       "!**/*.android.test.js",
