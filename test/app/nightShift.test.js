@@ -66,6 +66,15 @@ test("a change recomputes closed periods with their own wage", async () => {
   ]);
 });
 
+test("a change moves work between the days of a closed period", async () => {
+  const run = buildRun({ times: [["22:00", "2027-01-06 06:00"]] });
+  await renderApp({ now: "2027-01-20 14:00", runs: [run] });
+  await pickNoon();
+  await tapButton("Change and recalculate");
+  await openPeriod({ periodsBack: 1 });
+  expect(getButton(/^Jan 5: Tuesday, 8:00 logged/)).toBeOnTheScreen();
+});
+
 test("a change that moves the first work to an earlier period closes that period", async () => {
   const run = buildRun({ times: [["2027-01-04 03:00", "2027-01-04 06:00"]] });
   const app = await renderApp({ now: "2027-01-20 14:00", runs: [run] });
